@@ -1,0 +1,25 @@
+/** Pixel coordinates with the origin at the image's top left. */
+export type Point = readonly [x: number, y: number];
+
+/** Four corners, clockwise from the visual top left. */
+export type Quad = readonly [Point, Point, Point, Point];
+
+export interface RecognizedLine {
+  text: string;
+  /** Null when the recognizer reports text without geometry. */
+  quad: Quad | null;
+  /** In the range 0–1. */
+  confidence: number;
+}
+
+export type TextDirection = 'horizontal' | 'vertical';
+
+/** A paragraph, a speech bubble, or a dish with its price. */
+export interface TextBlock {
+  text: string;
+  /** Null when the block's lines have no geometry. */
+  outline: Quad | null;
+  direction: TextDirection;
+  /** False for page numbers, running heads and low-confidence fragments. */
+  isSelectedByDefault: boolean;
+}
