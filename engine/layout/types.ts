@@ -12,13 +12,19 @@ export interface RecognizedLine {
   confidence: number;
 }
 
+export interface RecognizedPage {
+  width: number;
+  height: number;
+  lines: readonly RecognizedLine[];
+}
+
 export type TextDirection = 'horizontal' | 'vertical';
 
 /** A paragraph, a speech bubble, or a dish with its price. */
 export interface TextBlock {
   text: string;
-  /** Null when the block's lines have no geometry. */
-  outline: Quad | null;
+  /** One for each column or tier that the block runs through; none when its lines have no geometry. */
+  outlines: Quad[];
   direction: TextDirection;
   /** False for page numbers, running heads and low-confidence fragments. */
   isSelectedByDefault: boolean;
