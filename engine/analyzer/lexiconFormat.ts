@@ -1,0 +1,62 @@
+/**
+ * The lexicon file is a header of 32-bit integers (signature, then the byte offset and element count
+ * of each section) followed by the sections, which are used in place as typed arrays.
+ */
+export const SECTION_TYPES = {
+  /** Trie label by UTF-16 code unit; 0 if no word contains it. Variant kanji share their standard form's. */
+  trieLabels: Uint16Array,
+  /** Double array: the offset of a node's children, or the negated entry range of a terminal slot. */
+  trieBases: Int32Array,
+  /** The label of the edge that leads to each slot. */
+  trieChecks: Uint16Array,
+  /** Indexed by `rightId * CONNECTION_ID_COUNT + leftId`. */
+  connectionCosts: Int16Array,
+  /** By entry: `cost << 16 | connectionId`. */
+  entryCosts: Int32Array,
+  /** By entry: a word, which is `rubyOffset << WORD_CLASS_BITS | wordClassIndex`. */
+  entryWords: Int32Array,
+  /** Records of a span count and, per span, start, end, length and kana minus `KANA_BLOCK_START`. */
+  rubyRecords: Uint8Array,
+  /** Records of `WORD_CLASS_LENGTH` code units; see `decodeWordClass`. */
+  wordClasses: Uint16Array,
+  /** Index into `unknownWordRules` by UTF-16 code unit. */
+  characterCategories: Uint8Array,
+  /** Records of `UNKNOWN_RULE_LENGTH`: always applies, groups a run, maximum length, entry range. */
+  unknownWordRules: Int32Array,
+  /** `Token.kanjiGrade` by UTF-16 code unit. */
+  kanjiGrades: Uint8Array,
+} as const;
+
+export type SectionName = keyof typeof SECTION_TYPES;
+export type Lexicon = { [Name in SectionName]: InstanceType<(typeof SECTION_TYPES)[Name]> };
+
+export const SECTION_NAMES = Object.keys(SECTION_TYPES) as SectionName[];
+/** "SGL1" in little-endian ASCII. */
+export const LEXICON_SIGNATURE = 0x314c4753;
+export const HEADER_LENGTH = 1 + 2 * SECTION_NAMES.length;
+export const CONNECTION_ID_COUNT = 1316;
+/** The label of the edge from a trie node that is both a word and a prefix to its entry range. */
+export const TERMINAL_LABEL = 1;
+/** An entry range is `firstEntry << ENTRY_COUNT_BITS | entryCount`. */
+export const ENTRY_COUNT_BITS = 5;
+export const WORD_CLASS_BITS = 10;
+export const WORD_CLASS_LENGTH = 16;
+export const UNKNOWN_RULE_LENGTH = 4;
+export const KANA_BLOCK_START = 0x3000;
+
+export function readLexicon(buffer: ArrayBuffer): Lexicon {
+  const header = new Uint32Array(buffer, 0, Math.min(HEADER_LENGTH, buffer.byteLength >> 2));
+  if (header[0] !== LEXICON_SIGNATURE) {
+    throw new Error('The lexicon buffer does not start with the lexicon file signature');
+  }
+  const sections = SECTION_NAMES.map((name, index) => {
+    const SectionType = SECTION_TYPES[name];
+    const byteOffset = header[1 + 2 * index];
+    const elementCount = header[2 + 2 * index];
+    if (!(byteOffset + elementCount * SectionType.BYTES_PER_ELEMENT <= buffer.byteLength)) {
+      throw new Error(`The lexicon is truncated: section ${name} ends after byte ${buffer.byteLength}`);
+    }
+    return [name, new SectionType(buffer, byteOffset, elementCount)];
+  });
+  return Object.fromEntries(sections) as Lexicon;
+}

@@ -1,0 +1,73 @@
+import type { RubySpan, TextRange } from '../token';
+import { KANA_BLOCK_START, type Lexicon, WORD_CLASS_BITS, WORD_CLASS_LENGTH } from './lexiconFormat';
+import { decodeWordClass, type WordClass } from './wordClass';
+
+/** One step of the best path. The reading stages update it in place. Offsets are into the normalized text. */
+export interface Morpheme extends TextRange {
+  entry: number;
+  connectionId: number;
+  wordClass: WordClass;
+  ruby: readonly RubySpan[];
+  /** Set only where `ruby` does not determine the reading, as with bare digits. */
+  reading: string | null;
+  alternativeReadings: readonly string[];
+  isReadingGuessed: boolean;
+}
+
+export interface MorphemeDecoder {
+  decodeMorpheme(entry: number, start: number, end: number): Morpheme;
+  /** Returns the ruby of `word` when its surface is at offset `start`. */
+  decodeRuby(word: number, start: number): readonly RubySpan[];
+  getWordClass(word: number): WordClass;
+}
+
+export const EMPTY_LIST: readonly never[] = [];
+
+export function createMorphemeDecoder(lexicon: Lexicon): MorphemeDecoder {
+  const { entryCosts, entryWords, rubyRecords, wordClasses } = lexicon;
+  const classMask = (1 << WORD_CLASS_BITS) - 1;
+  const decodedClasses = new Array<WordClass | null>(classMask + 1).fill(null);
+
+  function getWordClass(word: number): WordClass {
+    const index = word & classMask;
+    return (decodedClasses[index] ??= decodeWordClass(
+      wordClasses.subarray(index * WORD_CLASS_LENGTH, (index + 1) * WORD_CLASS_LENGTH),
+    ));
+  }
+
+  function decodeRuby(word: number, start: number): readonly RubySpan[] {
+    let offset = word >>> WORD_CLASS_BITS;
+    if (offset === 0) {
+      return EMPTY_LIST;
+    }
+    const ruby: RubySpan[] = [];
+    const spanCount = rubyRecords[offset++];
+    for (let index = 0; index < spanCount; index++) {
+      const spanStart = start + rubyRecords[offset++];
+      const spanEnd = start + rubyRecords[offset++];
+      let reading = '';
+      for (let remaining = rubyRecords[offset++]; remaining > 0; remaining--) {
+        reading += String.fromCharCode(KANA_BLOCK_START + rubyRecords[offset++]);
+      }
+      ruby[index] = { start: spanStart, end: spanEnd, reading };
+    }
+    return ruby;
+  }
+
+  function decodeMorpheme(entry: number, start: number, end: number): Morpheme {
+    const word = entryWords[entry];
+    return {
+      start,
+      end,
+      entry,
+      connectionId: entryCosts[entry] & 0xffff,
+      wordClass: getWordClass(word),
+      ruby: decodeRuby(word, start),
+      reading: null,
+      alternativeReadings: EMPTY_LIST,
+      isReadingGuessed: false,
+    };
+  }
+
+  return { decodeMorpheme, decodeRuby, getWordClass };
+}

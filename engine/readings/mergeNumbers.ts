@@ -1,0 +1,56 @@
+import type { Morpheme } from '../analyzer/morpheme';
+import type { SuffixRule, WordClass } from '../analyzer/wordClass';
+import { canStartNumeral } from './numbers/numeralCharacters';
+import { readNumberExpression } from './numbers/readNumberExpression';
+
+const IDENTITY_RULE: SuffixRule = { removedLength: 0, suffix: '' };
+const NUMBER_CLASS: WordClass = {
+  pos: 'number',
+  role: 'standalone',
+  hasKatakana: true,
+  lemmaRule: IDENTITY_RULE,
+  lemmaReadingRule: IDENTITY_RULE,
+};
+/** IPADIC's connection id of counters. */
+const COUNTER_CONNECTION_ID = 1300;
+
+/** Replaces the morphemes of each numeral and its counter with one morpheme that is read by rule. */
+export function mergeNumbers(text: string, morphemes: readonly Morpheme[]): Morpheme[] {
+  const merged: Morpheme[] = [];
+  let index = 0;
+
+  function findIndexAtOrAfter(offset: number): number {
+    let laterIndex = index;
+    while (laterIndex < morphemes.length && morphemes[laterIndex].start < offset) {
+      laterIndex++;
+    }
+    return laterIndex;
+  }
+  const isBoundary = (offset: number): boolean =>
+    (morphemes[findIndexAtOrAfter(offset)]?.start ?? text.length) === offset;
+
+  while (index < morphemes.length) {
+    const morpheme = morphemes[index];
+    const expression = canStartNumeral(text.charCodeAt(morpheme.start))
+      ? readNumberExpression(text, morpheme.start, isBoundary)
+      : null;
+    if (expression === null) {
+      merged.push(morpheme);
+      index++;
+      continue;
+    }
+    merged.push({
+      start: expression.start,
+      end: expression.end,
+      entry: -1,
+      connectionId: COUNTER_CONNECTION_ID,
+      wordClass: NUMBER_CLASS,
+      ruby: expression.ruby,
+      reading: expression.reading,
+      alternativeReadings: expression.alternativeReadings,
+      isReadingGuessed: false,
+    });
+    index = findIndexAtOrAfter(expression.end);
+  }
+  return merged;
+}

@@ -1,0 +1,61 @@
+import { normalizeText } from '../../engine/text/normalize';
+import { containsKanji } from '../../engine/text/script';
+import type { CharacterCategory, LexiconRow, LexiconSource } from './ipadic';
+
+/** Code unit ranges that IPADIC's char.def omits or assigns wrongly. */
+const CATEGORY_RANGES: [name: string, firstCode: number, lastCode: number][] = [
+  ['KANJI', 0x3005, 0x3006],
+  ['KANJI', 0x9fa6, 0x9fff],
+  // High surrogates of the ideographic planes.
+  ['KANJI', 0xd840, 0xd8bf],
+  ['ALPHA', 0x00d0, 0x00d0],
+  ['ALPHA', 0x0300, 0x036f],
+  ['SYMBOL', 0x00d7, 0x00d7],
+  ['SYMBOL', 0x30fb, 0x30fb],
+];
+
+function adaptCharacterCategories({
+  categories,
+  characterCategories,
+}: LexiconSource): Uint8Array<ArrayBuffer> {
+  const findIndex = (name: string): number => categories.findIndex(category => category.name === name);
+  const adapted = characterCategories.map((category, code) =>
+    /\s/.test(String.fromCharCode(code)) ? findIndex('SPACE') : category,
+  );
+  for (const [name, firstCode, lastCode] of CATEGORY_RANGES) {
+    adapted.fill(findIndex(name), firstCode, lastCode + 1);
+  }
+  return adapted;
+}
+
+function adaptCategory(category: CharacterCategory, defaultCategory: CharacterCategory): CharacterCategory {
+  switch (category.name) {
+    case 'SPACE':
+      // Whitespace connects like the start or end of a text.
+      return { ...category, rows: category.rows.map(row => ({ ...row, connectionId: 0, cost: 0 })) };
+    case 'SYMBOL':
+      // IPADIC tags unknown symbols as suru-nouns.
+      return { ...defaultCategory, name: category.name, groupsRun: false, maxLength: 1 };
+    default:
+      return category;
+  }
+}
+
+/** Latin entries would split words into letters, and a kanji word needs a kana reading. */
+function isUsable({ surface, reading }: LexiconRow): boolean {
+  return !/^[A-Za-z]+$|\s/.test(surface) && (!containsKanji(surface) || /^[ぁ-ゖー・]+$/.test(reading));
+}
+
+/** Adapts IPADIC to the analyzer's normalized text, which keeps its whitespace. */
+export function adaptIpadic(ipadic: LexiconSource): LexiconSource {
+  const rows = ipadic.rows.map(row => {
+    const surface = normalizeText(row.surface).text;
+    return surface === row.surface ? row : { ...row, surface, lemma: normalizeText(row.lemma).text };
+  });
+  return {
+    rows: rows.filter(isUsable),
+    connectionCosts: ipadic.connectionCosts,
+    categories: ipadic.categories.map(category => adaptCategory(category, ipadic.categories[0])),
+    characterCategories: adaptCharacterCategories(ipadic),
+  };
+}
