@@ -1,0 +1,55 @@
+import { KANA, KANJI } from './characterClasses';
+import { expandBox, getCenter, getLength, getOverlap } from './geometry';
+import { getSizeRatio, type LayoutLine } from './layoutLine';
+import { createBoxSearch } from './spatialIndex';
+
+/** Furigana is half the size of its base text; padded boxes make it look larger. */
+const MAX_SIZE_RATIO = 0.7;
+/** The distance between the centre lines of furigana and base, in base characters, is nominally 0.75. */
+const MIN_CENTER_DISTANCE = 0.3;
+const MAX_CENTER_DISTANCE = 1.15;
+/** Allows for overhanging furigana and for the error in locating a character from its index. */
+const POSITION_TOLERANCE = 1;
+
+const KANA_CHARACTERS = new RegExp(`[${KANA}]`, 'g');
+const KANJI_CHARACTERS = new RegExp(`[${KANJI}]`, 'g');
+const BASE_CHARACTER = new RegExp(`[${KANJI}]`);
+/** These occur in a small line of running text, but not in a word's reading. */
+const SENTENCE_MARKER = /[を。！？]|(?:です|ます|ません|ください)$/;
+
+function looksLikeReading(text: string): boolean {
+  const kanaCount = text.match(KANA_CHARACTERS)?.length ?? 0;
+  const kanjiCount = text.match(KANJI_CHARACTERS)?.length ?? 0;
+  // Type this small is often misread, so a few other characters are tolerated.
+  return kanaCount * 2 >= text.length && kanjiCount * 5 < text.length && !SENTENCE_MARKER.test(text);
+}
+
+function hasKanjiNear(base: LayoutLine, position: number): boolean {
+  const index = ((position - base.inline.start) / getLength(base.inline)) * base.text.length;
+  const startIndex = Math.max(0, Math.floor(index - POSITION_TOLERANCE));
+  return BASE_CHARACTER.test(base.text.slice(startIndex, Math.max(0, Math.ceil(index + POSITION_TOLERANCE))));
+}
+
+function annotates(line: LayoutLine, base: LayoutLine): boolean {
+  const centerDistance = (getCenter(base.cross) - getCenter(line.cross)) / base.characterSize;
+  return (
+    line.direction === base.direction &&
+    getSizeRatio(line, base) <= MAX_SIZE_RATIO &&
+    centerDistance >= MIN_CENTER_DISTANCE &&
+    centerDistance <= MAX_CENTER_DISTANCE &&
+    getOverlap(line.inline, base.inline) > 0
+  );
+}
+
+/** Drops small kana lines that sit above, or to the right of, kanji. */
+export function removePrintedFurigana(lines: readonly LayoutLine[]): LayoutLine[] {
+  const searchLines = createBoxSearch(lines);
+  const isFurigana = (line: LayoutLine): boolean => {
+    const bases = searchLines(expandBox(line.box, 2 * line.characterSize)).filter(base =>
+      annotates(line, base),
+    );
+    const endPositions = [line.inline.start + line.characterSize, line.inline.end - line.characterSize];
+    return endPositions.every(position => bases.some(base => hasKanjiNear(base, position)));
+  };
+  return lines.filter(line => !(looksLikeReading(line.text) && isFurigana(line)));
+}
