@@ -1,0 +1,36 @@
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import { createDictionary } from '../../engine/dictionary/createDictionary';
+import type { Dictionary, SqlQuery } from '../../engine/dictionary/types';
+import dictionaryUrl from '../../generated/assets/dictionary.sqlite?url';
+import { createSqlJsQuery } from '../../tools/dictionary/createSqlJsQuery';
+
+async function fetchBytes(url: string): Promise<ArrayBuffer> {
+  const response = await fetch(url);
+  if (!response.ok) {
+    throw new Error(`Request for ${url} failed with status ${response.status}`);
+  }
+  return response.arrayBuffer();
+}
+
+async function openDatabase(): Promise<SqlQuery> {
+  // sql.js caches a failed initialization, so it starts only once its binary has arrived.
+  const [{ default: initSqlJs }, wasmBinary, bytes] = await Promise.all([
+    import('sql.js'),
+    fetchBytes(wasmUrl),
+    fetchBytes(dictionaryUrl),
+  ]);
+  const { Database } = await initSqlJs({ wasmBinary });
+  return createSqlJsQuery(new Database(new Uint8Array(bytes)));
+}
+
+/** Opens the real dictionary file on first use, and again after a failure. */
+export function createBrowserDictionary(): Dictionary {
+  let opening: Promise<SqlQuery> | null = null;
+  return createDictionary(async (sql, parameters) => {
+    opening ??= openDatabase().catch(error => {
+      opening = null;
+      throw error;
+    });
+    return (await opening)(sql, parameters);
+  });
+}

@@ -1,0 +1,109 @@
+import { containsKanji } from '../text/script';
+import { parseConjugation } from './conjugation/parseConjugation';
+import { listWordClasses } from './conjugation/wordClasses';
+import { findRecords, toSearchKey } from './database';
+import { hasGlossOverlap, listGlossWords } from './glossOverlap';
+import { type LemmaVariant, listLemmaVariants } from './lemmaVariants';
+import { computePosAgreement } from './posAgreement';
+import { isRareSense, type RankedSense, rankSenses } from './rankSenses';
+import type { EntryRecord, FormRecord } from './records';
+import type { ConjugationStep, SqlQuery, WordQuery } from './types';
+
+export interface RankedEntry {
+  record: EntryRecord;
+  variant: LemmaVariant;
+  /** The spelling and reading that `variant` matched. */
+  form: FormRecord;
+  /** Null when the entry's conjugation class cannot produce the surface form. */
+  conjugation: ConjugationStep[] | null;
+  senses: RankedSense[];
+}
+
+const USAGE_WEIGHTS = { common: 2, regular: 0, irregular: -2 };
+const READING_WEIGHT = 5;
+const POS_WEIGHT = 6;
+const KANA_SPELLING_WEIGHT = 2.5;
+const EXACT_SCRIPT_WEIGHT = 2;
+const CONJUGATION_WEIGHT = 5;
+const GLOSS_OVERLAP_WEIGHT = 1;
+const RARE_WEIGHT = -2;
+const CONTEXT_WORD_COUNT = 3;
+
+function scoreForm(form: FormRecord, { lemma, reading }: LemmaVariant): number {
+  const lemmaKey = toSearchKey(lemma);
+  const readingKey = toSearchKey(form.reading);
+  if (toSearchKey(form.spelling) !== lemmaKey && readingKey !== lemmaKey) {
+    return -Infinity;
+  }
+  return (
+    USAGE_WEIGHTS[form.usage] +
+    (readingKey === lemmaKey || readingKey === reading ? READING_WEIGHT : 0) +
+    (form.reading === lemma || form.spelling.normalize('NFKC') === lemma ? EXACT_SCRIPT_WEIGHT : 0)
+  );
+}
+
+export function isUsuallyKana({ form, senses }: RankedEntry): boolean {
+  return (
+    form.spelling === form.reading ||
+    senses.some(({ sense, index }, rank) => (rank === 0 || index === 0) && sense.tags.includes('uk'))
+  );
+}
+
+function scoreEntry(entry: RankedEntry, query: WordQuery, contextWords: ReadonlySet<string>): number {
+  const { record, variant, form, conjugation, senses } = entry;
+  const homophoneScore = record.kanaPriority + (isUsuallyKana(entry) ? KANA_SPELLING_WEIGHT : 0);
+  return (
+    scoreForm(form, variant) -
+    variant.penalty +
+    POS_WEIGHT *
+      computePosAgreement(
+        query.pos,
+        record.senses.flatMap(sense => sense.pos),
+      ) +
+    (containsKanji(variant.lemma) ? 0 : homophoneScore) +
+    (conjugation === null ? 0 : CONJUGATION_WEIGHT) +
+    (hasGlossOverlap(senses[0].sense.glosses, contextWords) ? GLOSS_OVERLAP_WEIGHT : 0) +
+    (isRareSense(senses[0].sense) ? RARE_WEIGHT : 0)
+  );
+}
+
+function sortByScore<Item>(items: readonly Item[], computeScore: (item: Item) => number): Item[] {
+  return items
+    .map((item, index) => ({ item, index, score: computeScore(item) }))
+    .sort((left, right) => right.score - left.score || left.index - right.index)
+    .map(({ item }) => item);
+}
+
+/** Returns the entries that `query` may refer to, best first, each with its senses ranked. */
+export async function rankEntries(sql: SqlQuery, query: WordQuery): Promise<RankedEntry[]> {
+  const { before, after } = query.neighbours;
+  const contextLemmas = [...before.slice(0, CONTEXT_WORD_COUNT), ...after.slice(0, 1)]
+    .filter(word => word.pos === 'noun' && word.lemma !== query.lemma)
+    .map(word => word.lemma);
+  const variants = listLemmaVariants(query);
+  const records = await findRecords(sql, [...variants.map(variant => variant.lemma), ...contextLemmas]);
+  const contextWords = new Set(
+    contextLemmas
+      .flatMap(lemma => records.get(lemma) ?? [])
+      .filter(record => record.forms[0].usage === 'common')
+      .flatMap(record => listGlossWords(record.senses[0].glosses.map(gloss => gloss.replace(/\(.*\)/, '')))),
+  );
+  const entries = variants.flatMap(variant =>
+    (records.get(variant.lemma) ?? []).map(record => {
+      const wordClasses = listWordClasses(
+        variant.lemma,
+        record.senses.flatMap(sense => sense.pos),
+      );
+      return {
+        record,
+        variant,
+        form: sortByScore(record.forms, form => scoreForm(form, variant))[0],
+        conjugation: parseConjugation(variant.surface, variant.lemma, wordClasses),
+        senses: rankSenses(record.senses, query, contextWords),
+      };
+    }),
+  );
+  return sortByScore(entries, entry => scoreEntry(entry, query, contextWords)).filter(
+    (entry, index, ranked) => ranked.findIndex(other => other.record.id === entry.record.id) === index,
+  );
+}

@@ -1,0 +1,69 @@
+import { containsKanji } from '../text/script';
+import { listContextFeatures } from './contextFeatures';
+import { hasGlossOverlap } from './glossOverlap';
+import { computePosAgreement } from './posAgreement';
+import type { SenseRecord } from './records';
+import type { WordQuery } from './types';
+
+export interface RankedSense {
+  sense: SenseRecord;
+  /** The position in dictionary order. */
+  index: number;
+  /** An unnormalized log probability. */
+  score: number;
+}
+
+const POS_WEIGHT = 5;
+const DICTIONARY_ORDER_WEIGHT = -0.6;
+const GLOSS_OVERLAP_WEIGHT = 2;
+const RARE_WEIGHT = -2;
+const SCRIPT_WEIGHT = 0.5;
+const COUNTER_WEIGHT = 2;
+const TRANSITIVITY_WEIGHT = 0.5;
+const RARE_TAGS = /^(arch|obs|obsc|rare|.+:)$/;
+
+/** Archaic, obscure and dialect senses are rare in the texts that learners read. */
+export function isRareSense(sense: SenseRecord): boolean {
+  return sense.tags.some(tag => RARE_TAGS.test(tag));
+}
+
+/** Scores what EDICT itself says about the sense, so it applies to entries without learned weights. */
+function computePriorScore(
+  sense: SenseRecord,
+  index: number,
+  query: WordQuery,
+  contextWords: ReadonlySet<string>,
+): number {
+  const [previousWord] = query.neighbours.before;
+  const conditionalWeights: [condition: boolean, weight: number][] = [
+    [hasGlossOverlap(sense.glosses, contextWords), GLOSS_OVERLAP_WEIGHT],
+    [isRareSense(sense), RARE_WEIGHT],
+    [sense.tags.includes('uk'), containsKanji(query.lemma) ? 0 : SCRIPT_WEIGHT],
+    [sense.pos.includes('ctr') && previousWord?.pos === 'number', COUNTER_WEIGHT],
+    [sense.pos[0] === 'ctr' && previousWord?.pos !== 'number', -COUNTER_WEIGHT],
+    [sense.pos.includes('vt') && previousWord?.lemma === 'を', TRANSITIVITY_WEIGHT],
+  ];
+  return conditionalWeights.reduce(
+    (score, [condition, weight]) => (condition ? score + weight : score),
+    POS_WEIGHT * computePosAgreement(query.pos, sense.pos) + DICTIONARY_ORDER_WEIGHT * Math.log(index + 1),
+  );
+}
+
+/** Returns `senses` best first. `contextWords` are the English meanings of the nearest words. */
+export function rankSenses(
+  senses: readonly SenseRecord[],
+  query: WordQuery,
+  contextWords: ReadonlySet<string>,
+): RankedSense[] {
+  const features = listContextFeatures(query);
+  return senses
+    .map((sense, index) => ({
+      sense,
+      index,
+      score: features.reduce(
+        (score, feature) => score + (sense.weights.get(feature) ?? 0),
+        computePriorScore(sense, index, query, contextWords),
+      ),
+    }))
+    .sort((left, right) => right.score - left.score);
+}
