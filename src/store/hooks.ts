@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
+import { createContext, useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
 import type { Store } from './store';
 import type { HistoryFilter, Passage, PassageSummary, Settings } from './types';
 
@@ -22,21 +22,28 @@ export function usePassage(id: string | undefined): Passage | undefined {
   return useSyncExternalStore(store.subscribe, () => (id === undefined ? undefined : store.getPassage(id)));
 }
 
-/** Returns the newest `maxCount` summaries, as the same array until one of them changes. */
-export function useSummaries(filter: HistoryFilter, maxCount: number): PassageSummary[] {
+/** Returns the result of `selectItems`, which must be memoized, as the same array until an item changes. */
+export function useStoreList<Item>(selectItems: (store: Store) => Item[]): Item[] {
   const store = useStore();
   const getSnapshot = useMemo(() => {
-    let snapshot: PassageSummary[] = [];
+    let snapshot: Item[] = [];
     return () => {
-      const summaries = store.listSummaries(filter, maxCount);
-      if (
-        summaries.length !== snapshot.length ||
-        summaries.some((summary, index) => summary !== snapshot[index])
-      ) {
-        snapshot = summaries;
+      const items = selectItems(store);
+      if (items.length !== snapshot.length || items.some((item, index) => item !== snapshot[index])) {
+        snapshot = items;
       }
       return snapshot;
     };
-  }, [store, filter, maxCount]);
+  }, [store, selectItems]);
   return useSyncExternalStore(store.subscribe, getSnapshot);
+}
+
+/** Newest first. */
+export function useSummaries(filter: HistoryFilter, maxCount: number): PassageSummary[] {
+  return useStoreList(useCallback(store => store.listSummaries(filter, maxCount), [filter, maxCount]));
+}
+
+export function usePassageCount(filter: HistoryFilter): number {
+  const store = useStore();
+  return useSyncExternalStore(store.subscribe, () => store.countPassages(filter));
 }

@@ -42,8 +42,8 @@ export class PassageTable {
   /** Reads every record, skipping the unreadable ones. */
   scanEntries(): IndexEntry[] {
     return this.listIds().flatMap(id => {
-      const summary = this.getSummary(id);
-      return summary ? [{ id, sequence: summary.sequence, isFavorite: summary.isFavorite }] : [];
+      const passage = this.readPassage(id);
+      return passage ? [{ id, sequence: passage.sequence, isFavorite: passage.isFavorite }] : [];
     });
   }
 

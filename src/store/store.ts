@@ -82,6 +82,10 @@ export class Store {
     return this.table.getPassage(id);
   }
 
+  getSummary(id: string): PassageSummary | undefined {
+    return this.table.getSummary(id);
+  }
+
   /** Returns the passage identical to `text`. Its own `text` may differ in spacing. */
   findPassage(text: string): Passage | undefined {
     return this.table.getPassage(computePassageId(text));
@@ -99,6 +103,16 @@ export class Store {
   /** Newest first. */
   listSummaries(filter: HistoryFilter, maxCount: number): PassageSummary[] {
     return this.resolveEntries(() => this.index.listNewest(filter, maxCount));
+  }
+
+  /** Yields the passages newest first, reading each record only when it is requested. */
+  *iteratePassages(filter: HistoryFilter): Generator<Passage> {
+    for (const { id } of this.index.listNewest(filter, Infinity)) {
+      const passage = this.table.readPassage(id);
+      if (passage) {
+        yield passage;
+      }
+    }
   }
 
   /**
