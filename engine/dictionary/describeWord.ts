@@ -1,9 +1,10 @@
 import type { Token } from '../token';
 import { findKanji } from './database';
-import { findParts, splitQuantity } from './findParts';
+import { findParts } from './findParts';
 import { findPhrases } from './findPhrases';
 import { lookUpWord } from './lookUpWord';
 import { findNeighbours } from './neighbours';
+import { splitQuantity } from './quantity';
 import type { DictEntry, SqlQuery, WordDetails, WordQuery } from './types';
 
 const MAX_OTHER_ENTRY_COUNT = 3;
@@ -45,6 +46,7 @@ export async function describeWord(
   const isName = pos === 'properNoun' && !definesName(entry);
   const isFunctionWord = pos === 'particle' || pos === 'auxiliary';
   return {
+    token: { ...tokens[index], senseId: entry && !isName ? entry.senses[0].id : null },
     match: entry ? { start, end, query, entry } : null,
     otherEntries: isFunctionWord ? [] : selectOtherEntries(entries),
     isName,

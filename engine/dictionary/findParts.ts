@@ -1,7 +1,7 @@
-import { parseNumber } from '../readings/numbers/parseNumber';
 import { containsKanji } from '../text/script';
 import { findRecords, toSearchKey } from './database';
 import { lookUpWord } from './lookUpWord';
+import { splitQuantity } from './quantity';
 import type { EntryRecord } from './records';
 import type { Neighbour, SqlQuery, WordMatch, WordQuery } from './types';
 
@@ -11,19 +11,11 @@ interface Segment {
   reading: string;
 }
 
-const LEADING_NUMBER_PATTERN = /^[\d〇一二三四五六七八九十百千万][\d,.〇一二三四五六七八九十百千万億兆]*/;
 /** The number of substrings to look up is quadratic in the length of the word. */
 const MAX_WORD_LENGTH = 20;
 const MIN_KANA_PART_LENGTH = 3;
 const UNCOMMON_COST = 0.4;
 const OTHER_READING_COST = 0.6;
-
-/** Splits 800円 into 800 and 円. The quantity is null when `word` does not start with a number. */
-export function splitQuantity(word: string): { quantity: number | null; unit: string } {
-  const digits = LEADING_NUMBER_PATTERN.exec(word)?.[0];
-  const quantity = digits === undefined ? null : parseNumber(digits);
-  return { quantity, unit: quantity === null ? word : word.slice(digits?.length) };
-}
 
 /** Compounding voices a part's first sound (ほん → ぼん, ぽん), so readings are compared unvoiced. */
 function removeVoicing(reading: string): string {

@@ -1,7 +1,7 @@
 import type { Token } from '../token';
 import type { SqlQuery } from './types';
 import { describeWord } from './describeWord';
-import { splitQuantity } from './findParts';
+import { splitQuantity } from './quantity';
 
 export async function summarizeBlock(sql: SqlQuery, tokens: readonly Token[]): Promise<string | null> {
   if (tokens.length > 8 || tokens.some(token => /[。！？]/.test(token.surface))) {

@@ -76,6 +76,8 @@ export interface KanjiDetails {
 
 /** Everything that the Word sheet shows for one token. */
 export interface WordDetails {
+  /** The token, with `senseId` set to the sense that fits its sentence. */
+  token: Token;
   /** Null when the dictionary has no entry for the word as a whole. */
   match: WordMatch | null;
   /** Other entries with the same spelling, most likely first. */

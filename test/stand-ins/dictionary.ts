@@ -30,6 +30,7 @@ export function createDictionaryStandIn(): Dictionary {
       const [entry] = findEntries(token.lemma);
       const query = { ...token, neighbours: { before: [], after: [] } };
       return {
+        token: { ...token, senseId: entry?.senses[0].id ?? null },
         match: entry ? { start: token.start, end: token.end, query, entry } : null,
         otherEntries: [],
         isName: false,
