@@ -1,0 +1,89 @@
+import { toHiragana } from '../../text/kana';
+import type { RubySpan } from '../../token';
+import { readSpelling } from './soundChanges';
+import { spellNumeral } from './spellNumeral';
+import type { Affix, CounterMatch, Numeral } from './types';
+
+/** A longer ruby over digits would be several times as wide as the digits are. */
+const MAX_DIGIT_RUBY_LENGTH = 11;
+const KANJI = /[〇一-鿿]/;
+/** The ケ of 3ケ月 abbreviates 箇 and is read か, so it takes ruby as a kanji does. */
+const FIRST_KANA_RUN = /^([^ぁ-んカ]*)([ぁ-んカ]*)(.*)$/;
+
+/** Places ruby on both sides of the one kana run that a counter or a suffix can contain. */
+function splitAroundKana(start: number, surface: string, reading: string): RubySpan[] {
+  const [, head, kana, tail] = FIRST_KANA_RUN.exec(surface)!;
+  const kanaIndex = tail ? reading.indexOf(toHiragana(kana)) : reading.length - kana.length;
+  const end = start + surface.length;
+  return [
+    { start, end: start + head.length, reading: reading.slice(0, kanaIndex) },
+    { start: end - tail.length, end, reading: reading.slice(kanaIndex + kana.length) },
+  ];
+}
+
+/** Drops empty spans and joins adjacent ones, leaving one span per run. */
+function mergeSpans(spans: readonly RubySpan[]): RubySpan[] {
+  const merged: RubySpan[] = [];
+  for (const span of spans.filter(({ start, end }) => start < end)) {
+    const previous = merged[merged.length - 1];
+    if (previous?.end === span.start) {
+      previous.end = span.end;
+      previous.reading += span.reading;
+    } else {
+      merged.push(span);
+    }
+  }
+  return merged;
+}
+
+/** Places ruby on the units of a numeral whose digits stay bare: the 万 of 123万4567. */
+function placeUnitRuby({ start, surface }: Numeral): RubySpan[] {
+  const spans: RubySpan[] = [];
+  for (let index = 0; index < surface.length; index++) {
+    if (KANJI.test(surface[index])) {
+      const readingSoFar = readSpelling(spellNumeral(surface.slice(0, index + 1), true));
+      const reading = readingSoFar.slice(-readSpelling(surface[index]).length);
+      spans.push({ start: start + index, end: start + index + 1, reading });
+    }
+  }
+  return spans;
+}
+
+function hasBareDigits(numeral: Numeral, counter: string): boolean {
+  const isYear = counter === '年' && /^\d{4}$/.test(numeral.surface);
+  return (
+    isYear || (/\d/.test(numeral.surface) && readSpelling(numeral.spelling).length > MAX_DIGIT_RUBY_LENGTH)
+  );
+}
+
+/** Places the ruby of a numeral that has no counter, or a counter without kanji. */
+export function placeNumeralRuby(numeral: Numeral, reading: string): RubySpan[] {
+  if (!KANJI.test(numeral.surface)) {
+    return [];
+  }
+  const { start, end } = numeral;
+  return hasBareDigits(numeral, '') ? mergeSpans(placeUnitRuby(numeral)) : [{ start, end, reading }];
+}
+
+function placeCounterRuby(numeral: Numeral, counter: Affix, reading: string): RubySpan[] {
+  // Sound changes preserve the length of a counter's reading, except for the か of よっか.
+  if (!KANJI.test(counter.surface)) {
+    return placeNumeralRuby(numeral, reading.slice(0, -counter.reading.length));
+  }
+  if (hasBareDigits(numeral, counter.surface)) {
+    const counterReading = reading.slice(-counter.reading.length).replace(/^っ/, '');
+    return [...placeUnitRuby(numeral), ...splitAroundKana(numeral.end, counter.surface, counterReading)];
+  }
+  return splitAroundKana(numeral.start, numeral.surface + counter.surface, reading);
+}
+
+/** Places the ruby of a numeral with its counter and suffix. */
+export function placeNumberRuby(numeral: Numeral, match: CounterMatch): RubySpan[] {
+  const { end, suffix, readings } = match;
+  const readingWithoutSuffix = readings[0].slice(0, readings[0].length - suffix.reading.length);
+  const suffixReading = readings[0].slice(readingWithoutSuffix.length);
+  return mergeSpans([
+    ...placeCounterRuby(numeral, match.counter, readingWithoutSuffix),
+    ...splitAroundKana(end - suffix.surface.length, suffix.surface, suffixReading),
+  ]);
+}

@@ -1,0 +1,116 @@
+import affixes from '../../../data/numbers/affixes.json';
+import lexiconOverrides from '../../../data/numbers/lexiconOverrides.json';
+import { matchCounter, toCounterKey } from './matchCounter';
+import { placeNumberRuby, placeNumeralRuby } from './placeNumberRuby';
+import { readDigitSequence } from './readDigitSequence';
+import { scanNumeral } from './scanNumeral';
+import { readSpelling } from './soundChanges';
+import { spellNumeral } from './spellNumeral';
+import type { BoundaryPredicate, CounterMatch, NumberExpression, Numeral } from './types';
+
+const PREFIX_READINGS = new Map(Object.entries(affixes.prefixes));
+const OVERRIDING_COUNTERS = new Set(lexiconOverrides.counters);
+const LEXICON_WORDS = new Set(lexiconOverrides.exceptions);
+/** The last characters of 第, of era names and of date parts, after which 二三 is 23. */
+const EXACT_NUMBER_MARKERS = '第治正和成年月時';
+
+function matchNumeral(text: string, start: number): Numeral | null {
+  const surface = scanNumeral(text, start);
+  if (!surface) {
+    return null;
+  }
+  const end = start + surface.length;
+  const isExact = EXACT_NUMBER_MARKERS.includes(text[start - 1]) || '月条号位円'.includes(text[end]);
+  return { start, end, surface, spelling: spellNumeral(surface, isExact) };
+}
+
+function isSingleMorpheme(start: number, end: number, isBoundary: BoundaryPredicate): boolean {
+  for (let offset = start + 1; offset < end; offset++) {
+    if (isBoundary(offset)) {
+      return false;
+    }
+  }
+  return true;
+}
+
+/** Whether the lexicon has the whole match as a word that is not a quantity (九州, 一番, 三重). */
+function isLexiconWord(
+  text: string,
+  start: number,
+  match: CounterMatch,
+  isBoundary: BoundaryPredicate,
+): boolean {
+  const yieldsToLexicon =
+    match.isLexiconWord ||
+    !OVERRIDING_COUNTERS.has(toCounterKey(match.counter.surface)) ||
+    LEXICON_WORDS.has(text.slice(start, match.end));
+  return yieldsToLexicon && isSingleMorpheme(start, match.end, isBoundary);
+}
+
+function readBareNumeral(numeral: Numeral, isBoundary: BoundaryPredicate): NumberExpression | null {
+  const { start, end, surface, spelling } = numeral;
+  // 何, 数, 七五三 and 九九 are words when no counter follows.
+  const canBeWord = /^[^\d]$|^[一二三四五六七八九]+$/.test(surface) || LEXICON_WORDS.has(surface);
+  if (!isBoundary(end) || (canBeWord && isSingleMorpheme(start, end, isBoundary))) {
+    return null;
+  }
+  const reading = readSpelling(spelling);
+  return { start, end, reading, ruby: placeNumeralRuby(numeral, reading), alternativeReadings: [] };
+}
+
+function readQuantity(
+  text: string,
+  numeral: Numeral,
+  isBoundary: BoundaryPredicate,
+): NumberExpression | null {
+  // A counter makes leading zeros silent: 09時 is くじ.
+  const counted = { ...numeral, spelling: numeral.spelling.replace(/^〇(?=[^点]$)/, '') };
+  const match = matchCounter(text, counted, isBoundary);
+  if (!match) {
+    return readBareNumeral(numeral, isBoundary);
+  }
+  if (isLexiconWord(text, numeral.start, match, isBoundary)) {
+    return null;
+  }
+  const [reading, ...alternativeReadings] = match.readings;
+  const ruby = placeNumberRuby(counted, match);
+  return { start: numeral.start, end: match.end, reading, ruby, alternativeReadings };
+}
+
+/** Reads 第一回 when the lexicon has fused the prefix and the numeral into one morpheme. */
+function readPrefixedQuantity(
+  text: string,
+  start: number,
+  isBoundary: BoundaryPredicate,
+): NumberExpression | null {
+  const prefix = PREFIX_READINGS.get(text[start]);
+  const numeral = prefix && !isBoundary(start + 1) ? matchNumeral(text, start + 1) : null;
+  const quantity = numeral && readQuantity(text, numeral, isBoundary);
+  if (!quantity || quantity.ruby[0]?.start !== start + 1) {
+    return null;
+  }
+  const [firstSpan, ...otherSpans] = quantity.ruby;
+  return {
+    start,
+    end: quantity.end,
+    reading: prefix + quantity.reading,
+    ruby: [{ start, end: firstSpan.end, reading: prefix + firstSpan.reading }, ...otherSpans],
+    alternativeReadings: quantity.alternativeReadings.map(reading => prefix + reading),
+  };
+}
+
+/**
+ * Reads the number, with its counter, that begins at the morpheme boundary `start` of NFKC-normalized
+ * `text`. The result ends on a boundary too. Returns null where the lexicon's own word should stand.
+ */
+export function readNumberExpression(
+  text: string,
+  start: number,
+  isBoundary: BoundaryPredicate,
+): NumberExpression | null {
+  const numeral = matchNumeral(text, start);
+  if (!numeral) {
+    return readPrefixedQuantity(text, start, isBoundary);
+  }
+  return readDigitSequence(text, start, isBoundary) ?? readQuantity(text, numeral, isBoundary);
+}

@@ -1,0 +1,57 @@
+import { KANJI_DIGITS, LARGE_UNITS, SMALL_UNITS } from './numeralCharacters';
+import { splitNumeral, toDecimalString } from './scanNumeral';
+
+const GROUP_LENGTH = 4;
+const MAX_INTEGER_LENGTH = GROUP_LENGTH * (LARGE_UNITS.length + 1);
+
+/** Spells ASCII digits one by one: 090 gives 〇九〇. */
+export function spellDigits(digits: string): string {
+  return digits.replace(/\d/g, digit => KANJI_DIGITS[Number(digit)]);
+}
+
+function spellInteger(digits: string): string {
+  if (digits[0] === '0' || digits.length > MAX_INTEGER_LENGTH) {
+    return spellDigits(digits);
+  }
+  let spelling = '';
+  let group = '';
+  for (let index = 0; index < digits.length; index++) {
+    const digit = Number(digits[index]);
+    const exponent = digits.length - 1 - index;
+    const smallUnit = SMALL_UNITS.charAt((exponent % GROUP_LENGTH) - 1);
+    if (digit > 0) {
+      group += digit === 1 && smallUnit ? smallUnit : KANJI_DIGITS[digit] + smallUnit;
+    }
+    if (!smallUnit && group) {
+      spelling += group + LARGE_UNITS.charAt(exponent / GROUP_LENGTH - 1);
+      group = '';
+    }
+  }
+  return spelling;
+}
+
+function spellTerm(term: string, isExact: boolean): string {
+  const isSpokenAsWritten = term.length === 1 ? term > '9' : !isExact && isApproximation(term);
+  if (isSpokenAsWritten) {
+    return term;
+  }
+  const [integer, fraction] = toDecimalString(term).split('.');
+  return spellInteger(integer) + (fraction ? `点${spellDigits(fraction)}` : '');
+}
+
+/** Two consecutive kanji digits mean "two or three" (二三日) rather than 23. */
+function isApproximation(term: string): boolean {
+  return term.length === 2 && KANJI_DIGITS.includes(term);
+}
+
+/**
+ * Spells a numeral with one kanji per spoken element: 1,200 gives 千二百, and 1.5 gives 一点五. `isExact`
+ * rules out approximations, as in a date.
+ */
+export function spellNumeral(numeral: string, isExact: boolean): string {
+  const spelling = splitNumeral(numeral)
+    .map(term => spellTerm(term, isExact))
+    .join('');
+  // 1000 is せん, but 1000万 is いっせんまん.
+  return numeral.includes('千') ? spelling : spelling.replace(/(^|[億兆])千(?=[万億兆])/g, '$1一千');
+}
