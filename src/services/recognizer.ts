@@ -10,6 +10,8 @@ export interface Recognition {
   /** A new temporary copy, upright and size-capped, whose pixels are the coordinates of `lines`. */
   image: PhotoImage;
   lines: RecognizedLine[];
+  /** False where the system recognizer cannot read vertical text (iOS 16). */
+  supportsVerticalText: boolean;
 }
 
 export interface Recognizer {

@@ -13,6 +13,8 @@ export interface Translator {
   readonly attribution: string | null;
   listLanguages(): Promise<Language[]>;
   status(lang: string): Promise<PackStatus>;
+  /** Reports the system's connectivity state without making a request. */
+  isOnline(): Promise<boolean>;
   /**
    * Requests the language pack. It may resolve while `status` is still `downloading`, or
    * `notDownloaded` if the user declined. Rejects with `offline` without a network.

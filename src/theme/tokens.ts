@@ -106,3 +106,10 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Passage font size for each value of the `fontStep` setting. */
 export const PASSAGE_FONT_SIZES = { 1: 19, 2: 23, 3: 28 } as const;
+
+/** Upper bounds on the system font scale. Bars have a fixed width to share between their labels. */
+export const MAX_FONT_SCALE = { content: 2, bar: 1.25 } as const;
+
+/** Ruby font size and row height, as multiples of the passage font size. */
+export const RUBY_SCALE = 0.5;
+export const ROW_HEIGHT_SCALE = 2.15;

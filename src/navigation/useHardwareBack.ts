@@ -1,0 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/**
+ * Replaces Android's back action with `onBack` while the screen is focused and `isEnabled` is true.
+ * The most recently enabled handler takes precedence.
+ */
+export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
+  const isActive = useIsFocused() && isEnabled && Platform.OS === 'android';
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!isActive) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive]);
+}
