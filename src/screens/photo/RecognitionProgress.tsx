@@ -1,0 +1,58 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { Button } from '../../components/Button';
+import { ProgressLabel } from '../../components/ProgressLabel';
+import { useTheme } from '../../theme/ThemeProvider';
+import { ButtonBar } from './ButtonBar';
+import { PhotoPreview } from './PhotoPreview';
+import { useLayoutSize } from './useLayoutSize';
+
+const SCAN_DURATION_MS = 1600;
+const REPEAT_FOREVER = -1;
+
+function ScanLine({ distance }: { distance: number }): ReactElement {
+  const { colors } = useTheme();
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(withRepeat(withTiming(1, { duration: SCAN_DURATION_MS }), REPEAT_FOREVER, true));
+  }, [progress]);
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: progress.get() * distance }] }));
+  const colorStyle = { backgroundColor: colors.accent, boxShadow: `0 0 14px 2px ${colors.accent}` };
+  return <Animated.View style={[styles.scanLine, colorStyle, animatedStyle]} />;
+}
+
+interface RecognitionProgressProps {
+  imageUri: string;
+  onCancel(): void;
+}
+
+export function RecognitionProgress({ imageUri, onCancel }: RecognitionProgressProps): ReactElement {
+  const [size, handleLayout] = useLayoutSize();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <>
+      <View className="flex-1 overflow-hidden" onLayout={handleLayout}>
+        <PhotoPreview uri={imageUri} />
+        {size !== null && !isMotionReduced && <ScanLine distance={size.height} />}
+      </View>
+      <View className="bg-raised">
+        {/* Cancel is on the left, where a double tap on the previous step's main button misses it. */}
+        <ButtonBar>
+          <Button label="Cancel" variant="secondary" onPress={onCancel} />
+          <ProgressLabel label="Reading the photo…" className="flex-1 justify-center" />
+        </ButtonBar>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scanLine: { position: 'absolute', top: 0, left: 0, right: 0, height: 2 },
+});

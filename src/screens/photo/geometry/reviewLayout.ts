@@ -1,0 +1,30 @@
+import { clamp, type Size } from './viewport';
+
+// In points.
+const MIN_SIDE_BY_SIDE_WIDTH = 600;
+const MIN_PANEL_HEIGHT = 230;
+const MIN_PHOTO_HEIGHT = 64;
+// Fractions of the available height.
+const MIN_PHOTO_SHARE = 0.3;
+const MAX_PHOTO_SHARE = 0.52;
+
+interface ReviewLayout {
+  isSideBySide: boolean;
+  /** Null when the keyboard leaves room only for the text panel. */
+  photoView: Size | null;
+}
+
+/** Divides the `available` area between the photo and the text panel. */
+export function getReviewLayout(image: Size, available: Size): ReviewLayout {
+  const { width, height } = available;
+  if (width >= MIN_SIDE_BY_SIDE_WIDTH && width > height) {
+    return { isSideBySide: true, photoView: { width: Math.round(width / 2), height } };
+  }
+  const fullWidthHeight = (width * image.height) / image.width;
+  const preferredHeight = clamp(fullWidthHeight, height * MIN_PHOTO_SHARE, height * MAX_PHOTO_SHARE);
+  const photoHeight = Math.round(Math.min(preferredHeight, height - MIN_PANEL_HEIGHT));
+  return {
+    isSideBySide: false,
+    photoView: photoHeight < MIN_PHOTO_HEIGHT ? null : { width, height: photoHeight },
+  };
+}

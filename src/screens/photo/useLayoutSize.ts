@@ -1,0 +1,18 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import type { Size } from './geometry/viewport';
+
+/** Returns a view's last non-empty size, null before its first layout, and its `onLayout` handler. */
+export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size | null>(null);
+
+  function handleLayout(event: LayoutChangeEvent): void {
+    const { width, height } = event.nativeEvent.layout;
+    const hasChanged = width !== size?.width || height !== size.height;
+    if (hasChanged && width > 0 && height > 0) {
+      setSize({ width, height });
+    }
+  }
+
+  return [size, handleLayout];
+}
