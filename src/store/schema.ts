@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { DEFAULT_FURIGANA_SETTINGS, SECONDARY_GRADE } from '../../engine/furigana/gradeFilter';
 import type { KeyValueStorage } from '../services/storage';
 import {
@@ -28,62 +28,70 @@ export const DEFAULT_SETTINGS: Settings = {
   fontStep: 2,
   speechRate: 1,
   targetLang: 'en',
-  historyLimit: 500,
+  // The largest limit, so that falling back to it never prunes passages that the user meant to keep.
+  historyLimit: 1000,
   appearance: 'system',
   isPackOfferDismissed: false,
 };
 
-type Schema<Value> = z.ZodMiniType<Value>;
+type Schema<Value> = v.GenericSchema<unknown, Value>;
 
-/** An invalid or missing field takes its default without affecting the others. */
-export const settingsSchema: Schema<Settings> = z.object({
-  furiganaOn: z.catch(z.boolean(), DEFAULT_SETTINGS.furiganaOn),
-  furiganaMinGrade: z.catch(
-    z.int().check(z.gte(0), z.lte(SECONDARY_GRADE)),
-    DEFAULT_SETTINGS.furiganaMinGrade,
+const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const nonEmptyStringSchema = v.pipe(v.string(), v.nonEmpty());
+const timestampSchema = v.fallback(
+  v.pipe(
+    v.string(),
+    v.check(timestamp => !Number.isNaN(Date.parse(timestamp))),
   ),
-  fontStep: z.catch(z.literal(FONT_STEPS), DEFAULT_SETTINGS.fontStep),
-  speechRate: z.catch(
-    z.number().check(z.gte(MIN_SPEECH_RATE), z.lte(MAX_SPEECH_RATE)),
-    DEFAULT_SETTINGS.speechRate,
-  ),
-  targetLang: z.catch(z.string().check(z.minLength(1)), DEFAULT_SETTINGS.targetLang),
-  historyLimit: z.catch(z.literal(HISTORY_LIMITS), DEFAULT_SETTINGS.historyLimit),
-  appearance: z.catch(z.literal(APPEARANCES), DEFAULT_SETTINGS.appearance),
-  isPackOfferDismissed: z.catch(z.boolean(), DEFAULT_SETTINGS.isPackOfferDismissed),
-});
-
-const countSchema = z.int().check(z.gte(0));
-const timestampSchema = z.catch(z.iso.datetime(), new Date(0).toISOString());
-
-/** A passage is readable as long as its `id` and `text` are valid. */
-export const passageSchema: Schema<Passage> = z.object({
-  id: z.string(),
-  text: z.string().check(z.minLength(1)),
-  source: z.catch(z.literal(PASSAGE_SOURCES), 'paste'),
-  createdAt: timestampSchema,
-  openedAt: timestampSchema,
-  sequence: z.catch(countSchema, 0),
-  // Falling back to true protects a passage that may have been a favorite from pruning.
-  isFavorite: z.catch(z.boolean(), true),
-  pickedReadings: z.catch(
-    z.array(z.object({ start: countSchema, end: countSchema, reading: z.string() })),
-    [],
-  ),
-  translation: z.catch(z.nullable(z.array(z.string())), null),
-  translationLang: z.catch(z.nullable(z.string()), null),
-});
-
-export const indexManifestSchema: Schema<IndexManifest> = z.object({
-  nextSequence: z.number(),
-  pages: z.array(z.tuple([z.number(), z.number(), z.number()])),
-});
-
-export const indexPageSchema: Schema<IndexEntry[]> = z.array(
-  z.object({ id: z.string(), sequence: z.number(), isFavorite: z.boolean() }),
+  new Date(0).toISOString(),
 );
 
-export const tokenIdsSchema: Schema<string[]> = z.array(z.string());
+/** An invalid or missing field takes its default without affecting the others. */
+export const settingsSchema: Schema<Settings> = v.object({
+  furiganaOn: v.fallback(v.boolean(), DEFAULT_SETTINGS.furiganaOn),
+  furiganaMinGrade: v.fallback(
+    v.pipe(countSchema, v.maxValue(SECONDARY_GRADE)),
+    DEFAULT_SETTINGS.furiganaMinGrade,
+  ),
+  fontStep: v.fallback(v.picklist(FONT_STEPS), DEFAULT_SETTINGS.fontStep),
+  speechRate: v.fallback(
+    v.pipe(v.number(), v.minValue(MIN_SPEECH_RATE), v.maxValue(MAX_SPEECH_RATE)),
+    DEFAULT_SETTINGS.speechRate,
+  ),
+  targetLang: v.fallback(nonEmptyStringSchema, DEFAULT_SETTINGS.targetLang),
+  historyLimit: v.fallback(v.picklist(HISTORY_LIMITS), DEFAULT_SETTINGS.historyLimit),
+  appearance: v.fallback(v.picklist(APPEARANCES), DEFAULT_SETTINGS.appearance),
+  isPackOfferDismissed: v.fallback(v.boolean(), DEFAULT_SETTINGS.isPackOfferDismissed),
+});
+
+/** A passage is readable as long as its `id` and `text` are valid. */
+export const passageSchema: Schema<Passage> = v.object({
+  id: v.string(),
+  text: nonEmptyStringSchema,
+  source: v.fallback(v.picklist(PASSAGE_SOURCES), 'paste'),
+  createdAt: timestampSchema,
+  openedAt: timestampSchema,
+  sequence: v.fallback(countSchema, 0),
+  // Falling back to true protects a passage that may have been a favorite from pruning.
+  isFavorite: v.fallback(v.boolean(), true),
+  pickedReadings: v.fallback(
+    v.array(v.object({ start: countSchema, end: countSchema, reading: v.string() })),
+    [],
+  ),
+  translation: v.fallback(v.nullable(v.array(v.string())), null),
+  translationLang: v.fallback(v.nullable(v.string()), null),
+});
+
+export const indexManifestSchema: Schema<IndexManifest> = v.object({
+  nextSequence: v.number(),
+  pages: v.array(v.tuple([v.number(), v.number(), v.number()])),
+});
+
+export const indexPageSchema: Schema<IndexEntry[]> = v.array(
+  v.object({ id: v.string(), sequence: v.number(), isFavorite: v.boolean() }),
+);
+
+export const tokenIdsSchema: Schema<string[]> = v.array(v.string());
 
 /** Returns undefined when the value at `key` is absent, is not JSON or does not match `schema`. */
 export function readRecord<Value>(
@@ -93,7 +101,7 @@ export function readRecord<Value>(
 ): Value | undefined {
   const json = storage.getString(key);
   try {
-    return json ? schema.parse(JSON.parse(json)) : undefined;
+    return json ? v.parse(schema, JSON.parse(json)) : undefined;
   } catch {
     return undefined;
   }

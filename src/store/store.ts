@@ -1,3 +1,4 @@
+import { parse } from 'valibot';
 import type { RubySpan, Token } from '../../engine/token';
 import type { KeyValueStorage } from '../services/storage';
 import { HistoryIndex } from './historyIndex';
@@ -67,7 +68,7 @@ export class Store {
 
   /** Lowering `historyLimit` prunes at once. */
   updateSettings(changes: Partial<Settings>): void {
-    const settings = settingsSchema.parse({ ...this.settings, ...changes });
+    const settings = parse(settingsSchema, { ...this.settings, ...changes });
     const isLimitLowered = settings.historyLimit < this.settings.historyLimit;
     this.storage.set(SETTINGS_KEY, JSON.stringify(settings));
     this.settings = settings;
