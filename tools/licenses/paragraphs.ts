@@ -1,0 +1,38 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { PROJECT_ROOT } from '../paths';
+import { PACKAGES_NOTICE_ID, type Notice } from './notices';
+import { listPackageLicenses } from './packages';
+
+interface Paragraph {
+  text: string;
+  isHeading: boolean;
+}
+
+/** Removes hard line wraps and rules, so that the text reflows on a narrow screen. */
+function splitParagraphs(text: string): Paragraph[] {
+  return text
+    .replace(/^\s*[-=*]{3,}\s*$/gm, '')
+    .split(/\n\s*\n|\n(?=\s*(?:\*|[a-z]\.|i+\.) )/)
+    .map(paragraph => ({ text: paragraph.replace(/\s+/g, ' ').trim(), isHeading: false }))
+    .filter(paragraph => paragraph.text !== '');
+}
+
+/** Packages with the same license text share one heading. */
+function listPackageParagraphs(): Paragraph[] {
+  const namesByText = new Map<string, string[]>();
+  for (const { name, text } of listPackageLicenses()) {
+    namesByText.set(text, [...(namesByText.get(text) ?? []), name]);
+  }
+  return [...namesByText].flatMap(([text, names]) => [
+    { text: names.join(', '), isHeading: true },
+    ...splitParagraphs(text),
+  ]);
+}
+
+export function listParagraphs(notice: Notice): Paragraph[] {
+  if (notice.id === PACKAGES_NOTICE_ID) {
+    return listPackageParagraphs();
+  }
+  return notice.paths.flatMap(path => splitParagraphs(readFileSync(join(PROJECT_ROOT, path), 'utf8')));
+}
