@@ -1,4 +1,5 @@
-import { toHiragana } from '../../text/kana';
+import { alignReading } from '../../furigana/alignReading';
+import { containsKanji } from '../../text/script';
 import type { RubySpan } from '../../token';
 import { readSpelling } from './soundChanges';
 import { spellNumeral } from './spellNumeral';
@@ -6,25 +7,21 @@ import type { Affix, CounterMatch, Numeral } from './types';
 
 /** A longer ruby over digits would be several times as wide as the digits are. */
 const MAX_DIGIT_RUBY_LENGTH = 11;
-const KANJI = /[〇一-鿿]/;
-/** The ケ of 3ケ月 abbreviates 箇 and is read か, so it takes ruby as a kanji does. */
-const FIRST_KANA_RUN = /^([^ぁ-んカ]*)([ぁ-んカ]*)(.*)$/;
 
-/** Places ruby on both sides of the one kana run that a counter or a suffix can contain. */
+/** Places ruby around the kana of `surface`, which starts at `start`. */
 function splitAroundKana(start: number, surface: string, reading: string): RubySpan[] {
-  const [, head, kana, tail] = FIRST_KANA_RUN.exec(surface)!;
-  const kanaIndex = tail ? reading.indexOf(toHiragana(kana)) : reading.length - kana.length;
-  const end = start + surface.length;
-  return [
-    { start, end: start + head.length, reading: reading.slice(0, kanaIndex) },
-    { start: end - tail.length, end, reading: reading.slice(kanaIndex + kana.length) },
-  ];
+  // Digits and the ケ of 3ケ月 take ruby here, so they are aligned as if they were kanji.
+  return alignReading(surface.replace(/[\dケ]/g, '〇'), reading).map(span => ({
+    start: start + span.start,
+    end: start + span.end,
+    reading: span.reading,
+  }));
 }
 
-/** Drops empty spans and joins adjacent ones, leaving one span per run. */
+/** Joins adjacent spans, leaving one span per run. */
 function mergeSpans(spans: readonly RubySpan[]): RubySpan[] {
   const merged: RubySpan[] = [];
-  for (const span of spans.filter(({ start, end }) => start < end)) {
+  for (const span of spans) {
     const previous = merged[merged.length - 1];
     if (previous?.end === span.start) {
       previous.end = span.end;
@@ -40,7 +37,7 @@ function mergeSpans(spans: readonly RubySpan[]): RubySpan[] {
 function placeUnitRuby({ start, surface }: Numeral): RubySpan[] {
   const spans: RubySpan[] = [];
   for (let index = 0; index < surface.length; index++) {
-    if (KANJI.test(surface[index])) {
+    if (containsKanji(surface[index])) {
       const readingSoFar = readSpelling(spellNumeral(surface.slice(0, index + 1), true));
       const reading = readingSoFar.slice(-readSpelling(surface[index]).length);
       spans.push({ start: start + index, end: start + index + 1, reading });
@@ -58,7 +55,7 @@ function hasBareDigits(numeral: Numeral, counter: string): boolean {
 
 /** Places the ruby of a numeral that has no counter, or a counter without kanji. */
 export function placeNumeralRuby(numeral: Numeral, reading: string): RubySpan[] {
-  if (!KANJI.test(numeral.surface)) {
+  if (!containsKanji(numeral.surface)) {
     return [];
   }
   const { start, end } = numeral;
@@ -67,7 +64,7 @@ export function placeNumeralRuby(numeral: Numeral, reading: string): RubySpan[] 
 
 function placeCounterRuby(numeral: Numeral, counter: Affix, reading: string): RubySpan[] {
   // Sound changes preserve the length of a counter's reading, except for the か of よっか.
-  if (!KANJI.test(counter.surface)) {
+  if (!containsKanji(counter.surface)) {
     return placeNumeralRuby(numeral, reading.slice(0, -counter.reading.length));
   }
   if (hasBareDigits(numeral, counter.surface)) {

@@ -100,7 +100,7 @@ function readPrefixedQuantity(
 }
 
 /**
- * Reads the number, with its counter, that begins at the morpheme boundary `start` of NFKC-normalized
+ * Reads the number, with its counter, that begins at the morpheme boundary `start` of normalized
  * `text`. The result ends on a boundary too. Returns null where the lexicon's own word should stand.
  */
 export function readNumberExpression(

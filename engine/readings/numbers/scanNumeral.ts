@@ -3,7 +3,7 @@ import { KANJI_DIGITS } from './numeralCharacters';
 /** Bounds the work per morpheme, so that a long run of digits costs linear time. */
 const MAX_NUMERAL_LENGTH = 32;
 
-// ○ and ◯ are often typed for 〇, but on their own they are placeholders.
+// ○ and ◯ are often typed for 〇, but at the start they are placeholders, as 〇〇 is.
 const KANJI_DIGIT = `[${KANJI_DIGITS}○◯]`;
 const ARABIC_RUN = '(?:\\d{1,3}(?:,\\d{3})+(?!\\d)|\\d+)(?:\\.\\d+)?';
 // ・ also separates list items (三・四年生), so it is a decimal point only before a measure.
@@ -11,7 +11,7 @@ const KANJI_FRACTION = `[・.点]${KANJI_DIGIT}+(?=[%ァ-ヴ倍度秒万億兆])
 const KANJI_RUN = `${KANJI_DIGIT}+(?:[、,]${KANJI_DIGIT}{3}(?!${KANJI_DIGIT}))*(?:${KANJI_FRACTION})?`;
 const MULTIPLIER = '(?:[1-9何数幾]|[一二三四五六七八九]{1,2})?';
 const GROUP =
-  `(?![万億兆○◯])(?:${MULTIPLIER}千)?(?:${MULTIPLIER}百)?(?:${MULTIPLIER}十)?` +
+  `(?![万億兆○◯]|〇〇)(?:${MULTIPLIER}千)?(?:${MULTIPLIER}百)?(?:${MULTIPLIER}十)?` +
   `(?:${ARABIC_RUN}|${KANJI_RUN}|[何数幾零])?`;
 const NUMERAL = new RegExp(`^(?:${GROUP}兆)?(?:${GROUP}億)?(?:${GROUP}万)?(?:${GROUP})?`);
 
