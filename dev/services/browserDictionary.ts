@@ -1,5 +1,6 @@
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import { createDictionary } from '../../engine/dictionary/createDictionary';
+import { createLazyQuery } from '../../engine/dictionary/createLazyQuery';
 import type { Dictionary, SqlQuery } from '../../engine/dictionary/types';
 import dictionaryUrl from '../../generated/assets/dictionary.sqlite?url';
 import { createSqlJsQuery } from '../../tools/dictionary/createSqlJsQuery';
@@ -23,14 +24,6 @@ async function openDatabase(): Promise<SqlQuery> {
   return createSqlJsQuery(new Database(new Uint8Array(bytes)));
 }
 
-/** Opens the real dictionary file on first use, and again after a failure. */
 export function createBrowserDictionary(): Dictionary {
-  let opening: Promise<SqlQuery> | null = null;
-  return createDictionary(async (sql, parameters) => {
-    opening ??= openDatabase().catch(error => {
-      opening = null;
-      throw error;
-    });
-    return (await opening)(sql, parameters);
-  });
+  return createDictionary(createLazyQuery(openDatabase));
 }

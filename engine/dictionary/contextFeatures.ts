@@ -3,6 +3,8 @@ import { isContentWord } from './neighbours';
 import type { WordQuery } from './types';
 
 const NEAR_WORD_COUNT = 6;
+const OBJECT_DISTANCE = 4;
+const CASE_PARTICLES = /^[をがにはもでへ]$/;
 const NO_WORD = 'none';
 
 /** Returns the names of the context features that hold for `query`. Sense weights are keyed by them. */
@@ -12,6 +14,10 @@ export function listContextFeatures({
   neighbours: { before, after },
 }: WordQuery): string[] {
   const predicate = after.find(word => word.pos === 'verb' || word.pos === 'iAdjective');
+  // The nearest noun with a case particle, so that an adverb in between does not hide it.
+  const object = before
+    .slice(1, OBJECT_DISTANCE)
+    .find((_, index) => CASE_PARTICLES.test(before[index].lemma));
   const nearWords = [...before.slice(0, NEAR_WORD_COUNT), ...after.slice(0, NEAR_WORD_COUNT)].filter(
     isContentWord,
   );
@@ -30,6 +36,7 @@ export function listContextFeatures({
       `+1pos:${after[0]?.pos ?? NO_WORD}`,
       `-1end:${[...(before[0]?.normalizedSurface ?? '')].pop() ?? NO_WORD}`,
       `predicate:${predicate?.lemma ?? NO_WORD}`,
+      `object:${object?.lemma ?? NO_WORD}`,
       ...(/な[いかくけ]|ません|ず/.test(predicate?.normalizedSurface ?? '') ? ['negated'] : []),
       ...(/[かがさたなばまらわ]れ/.test(predicate?.normalizedSurface.slice(predicate.lemma.length - 2) ?? '')
         ? ['passive']
@@ -37,4 +44,8 @@ export function listContextFeatures({
       ...nearWords.map(word => `near:${word.lemma}`),
     ]),
   ];
+}
+
+export function sumWeights(weights: ReadonlyMap<string, number>, features: readonly string[]): number {
+  return features.reduce((sum, feature) => sum + (weights.get(feature) ?? 0), 0);
 }

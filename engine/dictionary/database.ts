@@ -1,5 +1,5 @@
 import { toHiragana } from '../text/kana';
-import { decodeForms, decodeList, decodeSenses, type EntryRecord } from './records';
+import { decodeForms, decodeList, decodeSenses, decodeWeights, type EntryRecord } from './records';
 import type { KanjiDetails, SqlQuery } from './types';
 
 /** Folds the differences that a search ignores: width, case, and katakana against hiragana. */
@@ -18,7 +18,7 @@ export async function findRecords(
 ): Promise<Map<string, EntryRecord[]>> {
   const keys = words.map(toSearchKey);
   const rows = await sql(
-    `SELECT search_key, id, forms, senses, kana_priority FROM entry_keys JOIN entries ON id = entry_id
+    `SELECT search_key, id, forms, senses, kana_weights FROM entry_keys JOIN entries ON id = entry_id
      WHERE search_key IN (${formatPlaceholders(keys)})`,
     keys,
   );
@@ -31,7 +31,7 @@ export async function findRecords(
           id: row.id as number,
           forms: decodeForms(row.forms as string),
           senses: decodeSenses(row.senses as string),
-          kanaPriority: row.kana_priority as number,
+          kanaWeights: decodeWeights(row.kana_weights as string),
         })),
     ]),
   );

@@ -1,10 +1,9 @@
 import { parseNumber } from '../readings/numbers/parseNumber';
-
-const LEADING_NUMBER_PATTERN = /^[\d〇一二三四五六七八九十百千][\d,.〇一二三四五六七八九十百千万億兆]*/;
+import { scanNumeral } from '../readings/numbers/scanNumeral';
 
 /** Splits 800円 into 800 and 円. The quantity is null when `word` does not start with a number. */
 export function splitQuantity(word: string): { quantity: number | null; unit: string } {
-  const numeral = LEADING_NUMBER_PATTERN.exec(word)?.[0] ?? '';
+  const numeral = scanNumeral(word, 0);
   const quantity = parseNumber(numeral);
   return { quantity, unit: quantity === null ? word : word.slice(numeral.length) };
 }

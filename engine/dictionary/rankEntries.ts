@@ -1,11 +1,12 @@
 import { containsKanji } from '../text/script';
 import { parseConjugation } from './conjugation/parseConjugation';
 import { listWordClasses } from './conjugation/wordClasses';
+import { listContextFeatures, sumWeights } from './contextFeatures';
 import { findRecords, toSearchKey } from './database';
 import { hasGlossOverlap, listGlossWords } from './glossOverlap';
 import { type LemmaVariant, listLemmaVariants } from './lemmaVariants';
 import { computePosAgreement } from './posAgreement';
-import { isRareSense, type RankedSense, rankSenses } from './rankSenses';
+import { isRareSense, type RankedSense, type RankingContext, rankSenses } from './rankSenses';
 import type { EntryRecord, FormRecord } from './records';
 import type { ConjugationStep, SqlQuery, WordQuery } from './types';
 
@@ -49,9 +50,11 @@ export function isUsuallyKana({ form, senses }: RankedEntry): boolean {
   );
 }
 
-function scoreEntry(entry: RankedEntry, query: WordQuery, contextWords: ReadonlySet<string>): number {
+function scoreEntry(entry: RankedEntry, { query, features, glossWords }: RankingContext): number {
   const { record, variant, form, conjugation, senses } = entry;
-  const homophoneScore = record.kanaPriority + (isUsuallyKana(entry) ? KANA_SPELLING_WEIGHT : 0);
+  const isUsualSpelling = isUsuallyKana(entry) && form.reading === variant.lemma;
+  const homophoneScore =
+    sumWeights(record.kanaWeights, features) + (isUsualSpelling ? KANA_SPELLING_WEIGHT : 0);
   return (
     scoreForm(form, variant) -
     variant.penalty +
@@ -62,7 +65,7 @@ function scoreEntry(entry: RankedEntry, query: WordQuery, contextWords: Readonly
       ) +
     (containsKanji(variant.lemma) ? 0 : homophoneScore) +
     (conjugation === null ? 0 : CONJUGATION_WEIGHT) +
-    (hasGlossOverlap(senses[0].sense.glosses, contextWords) ? GLOSS_OVERLAP_WEIGHT : 0) +
+    (hasGlossOverlap(senses[0].sense.glosses, glossWords) ? GLOSS_OVERLAP_WEIGHT : 0) +
     (isRareSense(senses[0].sense) ? RARE_WEIGHT : 0)
   );
 }
@@ -82,12 +85,13 @@ export async function rankEntries(sql: SqlQuery, query: WordQuery): Promise<Rank
     .map(word => word.lemma);
   const variants = listLemmaVariants(query);
   const records = await findRecords(sql, [...variants.map(variant => variant.lemma), ...contextLemmas]);
-  const contextWords = new Set(
+  const glossWords = new Set(
     contextLemmas
       .flatMap(lemma => records.get(lemma) ?? [])
       .filter(record => record.forms[0].usage === 'common')
       .flatMap(record => listGlossWords(record.senses[0].glosses.map(gloss => gloss.replace(/\(.*\)/, '')))),
   );
+  const context = { query, features: listContextFeatures(query), glossWords };
   const entries = variants.flatMap(variant =>
     (records.get(variant.lemma) ?? []).map(record => {
       const wordClasses = listWordClasses(
@@ -99,11 +103,11 @@ export async function rankEntries(sql: SqlQuery, query: WordQuery): Promise<Rank
         variant,
         form: sortByScore(record.forms, form => scoreForm(form, variant))[0],
         conjugation: parseConjugation(variant.surface, variant.lemma, wordClasses),
-        senses: rankSenses(record.senses, query, contextWords),
+        senses: rankSenses(record.senses, context),
       };
     }),
   );
-  return sortByScore(entries, entry => scoreEntry(entry, query, contextWords)).filter(
+  return sortByScore(entries, entry => scoreEntry(entry, context)).filter(
     (entry, index, ranked) => ranked.findIndex(other => other.record.id === entry.record.id) === index,
   );
 }

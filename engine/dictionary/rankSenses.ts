@@ -1,9 +1,16 @@
 import { containsKanji } from '../text/script';
-import { listContextFeatures } from './contextFeatures';
+import { sumWeights } from './contextFeatures';
 import { hasGlossOverlap } from './glossOverlap';
 import { computePosAgreement } from './posAgreement';
 import type { SenseRecord } from './records';
 import type { WordQuery } from './types';
+
+export interface RankingContext {
+  query: WordQuery;
+  features: readonly string[];
+  /** The English meanings of the nearest nouns. */
+  glossWords: ReadonlySet<string>;
+}
 
 export interface RankedSense {
   sense: SenseRecord;
@@ -28,15 +35,10 @@ export function isRareSense(sense: SenseRecord): boolean {
 }
 
 /** Scores what EDICT itself says about the sense, so it applies to entries without learned weights. */
-function computePriorScore(
-  sense: SenseRecord,
-  index: number,
-  query: WordQuery,
-  contextWords: ReadonlySet<string>,
-): number {
+function computePriorScore(sense: SenseRecord, index: number, { query, glossWords }: RankingContext): number {
   const [previousWord] = query.neighbours.before;
   const conditionalWeights: [condition: boolean, weight: number][] = [
-    [hasGlossOverlap(sense.glosses, contextWords), GLOSS_OVERLAP_WEIGHT],
+    [hasGlossOverlap(sense.glosses, glossWords), GLOSS_OVERLAP_WEIGHT],
     [isRareSense(sense), RARE_WEIGHT],
     [sense.tags.includes('uk'), containsKanji(query.lemma) ? 0 : SCRIPT_WEIGHT],
     [sense.pos.includes('ctr') && previousWord?.pos === 'number', COUNTER_WEIGHT],
@@ -49,21 +51,13 @@ function computePriorScore(
   );
 }
 
-/** Returns `senses` best first. `contextWords` are the English meanings of the nearest words. */
-export function rankSenses(
-  senses: readonly SenseRecord[],
-  query: WordQuery,
-  contextWords: ReadonlySet<string>,
-): RankedSense[] {
-  const features = listContextFeatures(query);
+/** Returns `senses` best first. */
+export function rankSenses(senses: readonly SenseRecord[], context: RankingContext): RankedSense[] {
   return senses
     .map((sense, index) => ({
       sense,
       index,
-      score: features.reduce(
-        (score, feature) => score + (sense.weights.get(feature) ?? 0),
-        computePriorScore(sense, index, query, contextWords),
-      ),
+      score: computePriorScore(sense, index, context) + sumWeights(sense.weights, context.features),
     }))
     .sort((left, right) => right.score - left.score);
 }

@@ -14,7 +14,7 @@ export interface SenseRecord {
   tags: string[];
   glosses: string[];
   /** The weight of each context feature; see `listContextFeatures`. */
-  weights: ReadonlyMap<string, number>;
+  weights: Map<string, number>;
 }
 
 export interface EntryRecord {
@@ -22,8 +22,8 @@ export interface EntryRecord {
   /** Most usual first. */
   forms: FormRecord[];
   senses: SenseRecord[];
-  /** How strongly a kana spelling points to this entry rather than to its homophones. */
-  kanaPriority: number;
+  /** Context feature weights that select this entry among its homophones when the text uses kana. */
+  kanaWeights: Map<string, number>;
 }
 
 const ROW_SEPARATOR = '\n';

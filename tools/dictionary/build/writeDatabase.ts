@@ -1,10 +1,16 @@
 import initSqlJs from 'sql.js';
-import { toSearchKey } from '../../engine/dictionary/database';
-import { encodeForms, encodeSenses, type EntryRecord, LIST_SEPARATOR } from '../../engine/dictionary/records';
-import type { KanjiEntry } from '../edrdg/kanjidic';
+import { toSearchKey } from '../../../engine/dictionary/database';
+import {
+  encodeForms,
+  encodeSenses,
+  encodeWeights,
+  type EntryRecord,
+  LIST_SEPARATOR,
+} from '../../../engine/dictionary/records';
+import type { KanjiEntry } from '../../edrdg/kanjidic';
 
 const SCHEMA = `
-  CREATE TABLE entries (id INTEGER PRIMARY KEY, forms TEXT NOT NULL, senses TEXT NOT NULL, kana_priority REAL NOT NULL);
+  CREATE TABLE entries (id INTEGER PRIMARY KEY, forms TEXT NOT NULL, senses TEXT NOT NULL, kana_weights TEXT NOT NULL);
   CREATE TABLE entry_keys (search_key TEXT, entry_id INTEGER, PRIMARY KEY (search_key, entry_id)) WITHOUT ROWID;
   CREATE TABLE kanji (
     literal TEXT PRIMARY KEY, grade INTEGER NOT NULL, jlpt_level INTEGER, readings TEXT NOT NULL, meanings TEXT NOT NULL
@@ -34,7 +40,12 @@ export async function writeDatabase(
   const insertKey = database.prepare('INSERT INTO entry_keys VALUES (?, ?)');
   const insertKanji = database.prepare('INSERT INTO kanji VALUES (?, ?, ?, ?, ?)');
   for (const record of records) {
-    insertEntry.run([record.id, encodeForms(record.forms), encodeSenses(record.senses), record.kanaPriority]);
+    insertEntry.run([
+      record.id,
+      encodeForms(record.forms),
+      encodeSenses(record.senses),
+      encodeWeights(record.kanaWeights),
+    ]);
     listSearchKeys(record).forEach(key => insertKey.run([key, record.id]));
   }
   for (const { literal, grade, jlptLevel, onReadings, kunReadings, meanings } of kanji) {

@@ -1,7 +1,7 @@
-import { toSearchKey } from '../../engine/dictionary/database';
-import type { EntryRecord, FormRecord } from '../../engine/dictionary/records';
-import type { EdictEntry } from '../edrdg/edict';
-import { groupBy } from './groupBy';
+import { toSearchKey } from '../../../engine/dictionary/database';
+import type { EntryRecord, FormRecord } from '../../../engine/dictionary/records';
+import type { EdictEntry } from '../../edrdg/edict';
+import { groupBy } from '../../lexicon/groupBy';
 
 const IRREGULAR_FORM_PATTERN = /^[iors][Kko]$/;
 /** Etymology such as "(ger: Arbeit)" or "(wasei: salary man)", which is not part of the meaning. */
@@ -27,7 +27,7 @@ function groupLinkedLines(lines: EdictEntry[]): EdictEntry[][] {
 
 /** Merges EDICT's one line per spelling and reading into one record per word. */
 export function mergeEntries(lines: readonly EdictEntry[]): EntryRecord[] {
-  const linesBySenses = groupBy(lines, line => [JSON.stringify(line.senses)]);
+  const linesBySenses = groupBy(lines, line => JSON.stringify(line.senses));
   return [...linesBySenses.values()].flatMap(groupLinkedLines).map((group, index) => {
     const forms = group.map(toFormRecord);
     return {
@@ -39,7 +39,7 @@ export function mergeEntries(lines: readonly EdictEntry[]): EntryRecord[] {
         glosses: glosses.map(gloss => gloss.replace(SOURCE_LANGUAGE_PATTERN, '')),
         weights: new Map(),
       })),
-      kanaPriority: 0,
+      kanaWeights: new Map(),
     };
   });
 }
