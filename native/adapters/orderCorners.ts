@@ -1,0 +1,36 @@
+import type { Point, Quad } from '../../engine/layout/types';
+import type { PixelPoint } from '../module/specs/SystemRecognizer.nitro';
+
+const CORNER_COUNT = 4;
+
+function sortClockwise(corners: PixelPoint[]): Point[] {
+  const centerX = corners.reduce((sum, { x }) => sum + x, 0) / corners.length;
+  const centerY = corners.reduce((sum, { y }) => sum + y, 0) / corners.length;
+  // The y axis points down, so an ascending angle is clockwise.
+  const getAngle = ({ x, y }: PixelPoint): number => Math.atan2(y - centerY, x - centerX);
+  return [...corners].sort((first, second) => getAngle(first) - getAngle(second)).map(({ x, y }) => [x, y]);
+}
+
+/**
+ * Orders `corners` clockwise from the visual top left. Recognizers start at the text's own top
+ * left, which for a vertical line is the visual top right. Returns null unless there are four.
+ */
+export function orderCorners(corners: PixelPoint[]): Quad | null {
+  if (corners.length !== CORNER_COUNT) {
+    return null;
+  }
+  const clockwise = sortClockwise(corners);
+  const getCorner = (index: number): Point => clockwise[index % CORNER_COUNT];
+  // The top edge is the one whose direction is nearest to the positive x axis.
+  const edgeAngles = clockwise.map(([x, y], index) => {
+    const [nextX, nextY] = getCorner(index + 1);
+    return Math.abs(Math.atan2(nextY - y, nextX - x));
+  });
+  const startIndex = edgeAngles.indexOf(Math.min(...edgeAngles));
+  return [
+    getCorner(startIndex),
+    getCorner(startIndex + 1),
+    getCorner(startIndex + 2),
+    getCorner(startIndex + 3),
+  ];
+}

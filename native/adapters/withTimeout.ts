@@ -1,0 +1,13 @@
+export function withTimeout<Value>(
+  promise: Promise<Value>,
+  timeoutMs: number,
+  operationName: string,
+): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`${operationName} timed out after ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}

@@ -1,0 +1,3 @@
+import { BINDINGS_DIRECTORY, runNitrogen } from './nitrogen';
+
+console.log(runNitrogen(BINDINGS_DIRECTORY));
