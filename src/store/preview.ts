@@ -2,22 +2,18 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 const PREVIEW_LENGTH = 60;
 
-/** Replaces line breaks and runs of whitespace with one space. A single full-width space stays. */
-export function collapseWhitespace(text: string): string {
-  return text.trim().replace(/\s{2,}|[^\S\u3000]/g, ' ');
-}
-
-/** Returns the first 60 graphemes of `text` on one line, with an ellipsis if more follow. */
+/** Returns the first 60 graphemes of `text`, counting a run of whitespace as one space. */
 export function createPreview(text: string): string {
-  const line = collapseWhitespace(text);
-  let graphemeCount = 0;
-  let endOffset = 0;
-  for (const grapheme of splitGraphemes(line)) {
-    if (graphemeCount === PREVIEW_LENGTH) {
-      return `${line.slice(0, endOffset)}…`;
+  const graphemes: string[] = [];
+  for (const grapheme of splitGraphemes(text.trim())) {
+    if (graphemes.length === PREVIEW_LENGTH) {
+      return `${graphemes.join('')}…`;
     }
-    graphemeCount++;
-    endOffset += grapheme.length;
+    if (grapheme.trim() !== '') {
+      graphemes.push(grapheme);
+    } else if (graphemes.at(-1) !== ' ') {
+      graphemes.push(' ');
+    }
   }
-  return line;
+  return graphemes.join('');
 }

@@ -1,5 +1,5 @@
 import { toHiragana, toKatakana } from '../../../engine/text/kana';
-import { collapseWhitespace, createPreview } from '../../store/preview';
+import { createPreview } from '../../store/preview';
 
 /** In UTF-16 units. A later match gets an excerpt that starts shortly before it. */
 const MAX_UNSHIFTED_MATCH_OFFSET = 30;
@@ -36,9 +36,16 @@ function createExcerpt(line: string, matchStart: number, matchLength: number): E
   return { before, match: remainder.slice(0, matchLength), after: remainder.slice(matchLength) };
 }
 
+function collapseWhitespace(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
 export function findExcerpt(text: string, pattern: RegExp): Excerpt | undefined {
-  const line = collapseWhitespace(text);
+  const normalizedText = text.normalize('NFKC');
+  if (!pattern.test(normalizedText)) {
+    return undefined;
+  }
   // The original spelling is tried first, so that most excerpts show the text as written.
-  const match = pattern.exec(line) ?? pattern.exec(collapseWhitespace(line.normalize('NFKC')));
+  const match = pattern.exec(collapseWhitespace(text)) ?? pattern.exec(collapseWhitespace(normalizedText));
   return match ? createExcerpt(match.input, match.index, match[0].length) : undefined;
 }
