@@ -31,6 +31,8 @@ export interface RubySpan extends TextRange {
   reading: string;
 }
 
+export type Lemma = Pick<Token, 'lemma' | 'lemmaReading'>;
+
 /**
  * One word including its inflection (食べさせられなかった). Concatenating the
  * `surface` of all tokens yields the original text.
@@ -52,6 +54,8 @@ export interface Token extends TextRange {
   ruby: readonly RubySpan[];
   /** Other plausible values of `reading`, most likely first. */
   alternativeReadings: readonly string[];
+  /** The lemma under each reading. Set only where the readings belong to different verbs (行った). */
+  lemmasByReading?: Readonly<Record<string, Lemma>>;
   /** True when `reading` comes from single-kanji readings instead of a dictionary word. */
   isReadingGuessed: boolean;
   /** Null until the word is looked up in the dictionary. */

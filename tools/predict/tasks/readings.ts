@@ -1,13 +1,13 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { loadAnalyzer } from '../../lexicon/loadAnalyzer';
 import type { Predictor } from '../types';
 
-const INPUT_SCHEMA = z.object({ id: z.unknown(), text: z.string() });
+const INPUT_SCHEMA = v.object({ id: v.unknown(), text: v.string() });
 
 export function createPredictor(): Predictor {
   const analyzer = loadAnalyzer();
   return input => {
-    const { id, text } = INPUT_SCHEMA.parse(input);
+    const { id, text } = v.parse(INPUT_SCHEMA, input);
     const spans = analyzer.analyze(text).flatMap(token => token.ruby);
     return { id, ruby: spans.map(span => [span.start, span.end, span.reading]) };
   };
