@@ -1,4 +1,8 @@
-import BottomSheet, { BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -20,6 +24,8 @@ export interface SheetProps {
   hasScrim?: boolean;
   /** Upper bound on the height, as a fraction of the screen height. */
   maxHeightRatio?: number;
+  /** The content scrolls back to its top when this value changes. */
+  scrollResetKey?: unknown;
   onHeightChange?(height: number): void;
   children: ReactNode;
 }
@@ -36,6 +42,7 @@ export function SheetPanel({
   onClose,
   hasScrim = true,
   maxHeightRatio = 0.85,
+  scrollResetKey,
   onHeightChange,
   children,
 }: SheetProps): ReactElement {
@@ -43,6 +50,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const maxHeight = frame.height * maxHeightRatio;
   const sideMargin = Math.max(insets.left, insets.right, (frame.width - SIZES.column) / 2);
 
@@ -59,6 +67,10 @@ export function SheetPanel({
       sheetRef.current?.close();
     }
   }, [isOpen]);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
 
   return (
     <View
@@ -82,7 +94,7 @@ export function SheetPanel({
         onClose={isOpen ? onClose : undefined}
         style={[styles.panel, { backgroundColor: colors.raised, marginHorizontal: sideMargin }]}
       >
-        <BottomSheetScrollView>
+        <BottomSheetScrollView ref={scrollViewRef}>
           <View
             role="dialog"
             aria-label={label}

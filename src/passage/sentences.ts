@@ -1,8 +1,7 @@
 import { splitSentences } from '../../engine/text/sentences';
 import type { Token } from '../../engine/token';
 import { findLastIndexAtMost } from '../lib/binarySearch';
-
-const INVISIBLE_CHARACTERS = /[\n\r\u00AD\u200B\u200C\u200E\u200F\u2028\u2029\u2060\uFEFF]/g;
+import { removeInvisibleCharacters } from './invisibleCharacters';
 
 /** An inclusive range of token indexes. */
 export interface TokenRange {
@@ -41,5 +40,5 @@ export function groupIntoSentences(tokens: readonly Token[]): Sentence[] {
 
 /** System translators and voices misread half-width kana, decomposed dakuten and wrapped lines. */
 export function normalizeSentence(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFKC');
+  return removeInvisibleCharacters(text).normalize('NFKC');
 }

@@ -1,12 +1,11 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { shouldShowFurigana, type FuriganaSettings } from '../../../engine/furigana/gradeFilter';
 import type { Token } from '../../../engine/token';
+import { removeInvisibleCharacters } from '../../passage/invisibleCharacters';
 import { RUBY_SCALE } from '../../theme/tokens';
 import { measureText } from './textWidth';
 
 const LINE_BREAK = /[\n\v\f\r\u0085\u2028\u2029]/;
-// eslint-disable-next-line no-control-regex -- control characters have no glyph
-const CONTROL_CHARACTERS = /[\u0000-\u001F\u007F-\u009F\u2028\u2029]/g;
 const IDEOGRAPHIC_SPACE = '\u3000';
 
 /** A run of base text with at most one ruby. Widths are in em of the base text. */
@@ -22,17 +21,14 @@ export interface Segment {
 }
 
 function createSegment(tokenIndex: number, sourceText: string, ruby: string): Segment {
-  const hasControlCharacter = sourceText.search(CONTROL_CHARACTERS) >= 0;
-  const text = hasControlCharacter
-    ? sourceText.replace(/\t/g, IDEOGRAPHIC_SPACE).replace(CONTROL_CHARACTERS, '')
-    : sourceText;
+  const text = removeInvisibleCharacters(sourceText).replace(/\t/g, IDEOGRAPHIC_SPACE);
   return {
     tokenIndex,
     text,
     width: measureText(text),
     ruby,
     rubyWidth: ruby === '' ? 0 : measureText(ruby) * RUBY_SCALE,
-    hasLineBreak: hasControlCharacter && LINE_BREAK.test(sourceText),
+    hasLineBreak: text.length < sourceText.length && LINE_BREAK.test(sourceText),
   };
 }
 

@@ -9,7 +9,6 @@ const EMOJI_WIDTH = 1.35;
 
 const HALF_WIDTH_KANA = /^[\uFF61-\uFF9F]/;
 const EMOJI = /[\u231A-\u23FF\u2600-\u27BF\u2B00-\u2BFF\uD83C-\uD83E]|\uFE0F/;
-const INVISIBLE = /^[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/;
 
 const { runStarts, runWidths } = glyphWidths;
 const glyphWidthCache = new Map<number, number>();
@@ -25,9 +24,6 @@ function getGlyphWidth(codeUnit: number): number {
 }
 
 function measureGrapheme(grapheme: string): number {
-  if (INVISIBLE.test(grapheme)) {
-    return 0;
-  }
   if (EMOJI.test(grapheme)) {
     return EMOJI_WIDTH;
   }

@@ -1,0 +1,85 @@
+import Slider from '@react-native-community/slider';
+import Square from 'lucide-react-native/icons/square';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FormRow } from '../components/FormRow';
+import { IconButton } from '../components/IconButton';
+import { InlineMessage } from '../components/InlineMessage';
+import { SectionTitle } from '../components/SectionTitle';
+import { Typography } from '../components/Typography';
+import { useUpdateSettings } from '../lib/useStoreWrites';
+import { useServices } from '../services/ServicesContext';
+import { useSettings } from '../store/hooks';
+import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '../store/types';
+import { useTheme } from '../theme/ThemeProvider';
+import { SIZES } from '../theme/tokens';
+import { NO_VOICE_MESSAGE, useSpeechQueue } from './useSpeechQueue';
+
+const RATE_STEP = 0.1;
+const RATE_PREVIEW_TEXT = 'この速さで読み上げます。';
+
+export function SpeechSettings(): ReactElement {
+  const { colors } = useTheme();
+  const { speaker } = useServices();
+  const { speechRate } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const { speakingIndex, speakAll, stopSpeaking } = useSpeechQueue();
+  const [hasVoice, setHasVoice] = useState(true);
+  // The slider is uncontrolled: feeding values back during a drag makes the thumb jitter.
+  const [initialRate] = useState(speechRate);
+
+  useEffect(() => {
+    speaker.hasJapaneseVoice().then(setHasVoice, () => setHasVoice(false));
+  }, [speaker]);
+
+  return (
+    <>
+      <SectionTitle title="Speech" />
+      <FormRow label="Rate">
+        <View className="min-w-56 grow flex-row items-center gap-2">
+          <Slider
+            aria-label="Speech rate"
+            aria-valuemin={MIN_SPEECH_RATE * 100}
+            aria-valuemax={MAX_SPEECH_RATE * 100}
+            aria-valuenow={Math.round(speechRate * 100)}
+            minimumValue={MIN_SPEECH_RATE}
+            maximumValue={MAX_SPEECH_RATE}
+            step={RATE_STEP}
+            value={initialRate}
+            onValueChange={rate => updateSettings({ speechRate: Number(rate.toFixed(1)) })}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.hairline}
+            thumbTintColor={colors.accent}
+            style={styles.slider}
+          />
+          <Typography color="muted" style={styles.rate}>
+            {speechRate.toFixed(1)}×
+          </Typography>
+          {speakingIndex === null ? (
+            <IconButton
+              icon={Volume2}
+              label="Hear this rate"
+              className="bg-sunken"
+              onPress={() => speakAll([RATE_PREVIEW_TEXT])}
+            />
+          ) : (
+            <IconButton
+              icon={Square}
+              label="Stop"
+              color="accent"
+              className="bg-sunken"
+              onPress={stopSpeaking}
+            />
+          )}
+        </View>
+      </FormRow>
+      {!hasVoice && <InlineMessage message={NO_VOICE_MESSAGE} className="px-gutter pt-3" />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { flex: 1, height: SIZES.touch },
+  rate: { fontVariant: ['tabular-nums'] },
+});
