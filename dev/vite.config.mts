@@ -1,0 +1,19 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+import { createWorkletsPlugin } from './workletsPlugin.mts';
+
+export default defineConfig({
+  root: fileURLToPath(new URL('.', import.meta.url)),
+  plugins: [createWorkletsPlugin(), rnw({ jsxImportSource: 'nativewind' })],
+  optimizeDeps: { rolldownOptions: { plugins: [createWorkletsPlugin()] } },
+  server: { host: '127.0.0.1' },
+  preview: { host: '127.0.0.1' },
+  worker: { format: 'es' },
+  build: {
+    outDir: '../dist/preview',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 4000,
+    reportCompressedSize: false,
+  },
+});

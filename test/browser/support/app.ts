@@ -1,0 +1,95 @@
+import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
+import { SWITCH_KEY_PREFIX, type Switches } from '../../../dev/switches';
+import { getLaunchOptions } from '../../../tools/chromium';
+
+let browser: Browser;
+let pageErrors: Error[] = [];
+
+beforeAll(async () => {
+  browser = await chromium.launch(getLaunchOptions());
+});
+
+afterEach(async () => {
+  await Promise.all(browser.contexts().map(context => context.close()));
+  const [firstError] = pageErrors;
+  pageErrors = [];
+  if (firstError) {
+    throw firstError;
+  }
+});
+
+afterAll(() => browser.close());
+
+interface AppOptions extends BrowserContextOptions {
+  switches?: Partial<Switches>;
+  /** Initial contents of localStorage. */
+  storedValues?: Iterable<[string, string]>;
+  /** Runs before navigation, for routes and init scripts. */
+  preparePage?(page: Page): Promise<unknown>;
+}
+
+function writeSwitches({ prefix, switches, shouldOverwrite }) {
+  for (const [name, value] of Object.entries(switches)) {
+    if (shouldOverwrite || sessionStorage.getItem(prefix + name) === null) {
+      sessionStorage.setItem(prefix + name, JSON.stringify(value));
+    }
+  }
+}
+
+export function setSwitches(page: Page, switches: Partial<Switches>) {
+  return page.evaluate(writeSwitches, { prefix: SWITCH_KEY_PREFIX, switches, shouldOverwrite: true });
+}
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function pressButton(page: Page, name: string) {
+  return getButton(page, name).click();
+}
+
+/** Waits until `text` is visible and resolves with the full text of its element. */
+export function findText(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true }).first().textContent();
+}
+
+/** Opens Home in a new browser context. An uncaught page error fails the test. */
+export async function openApp({
+  switches = {},
+  storedValues = [],
+  preparePage,
+  ...contextOptions
+}: AppOptions = {}) {
+  const url = new URL(process.env.PREVIEW_URL);
+  const localStorage = Array.from(storedValues, ([name, value]) => ({ name, value }));
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    permissions: ['clipboard-read', 'clipboard-write'],
+    storageState: { cookies: [], origins: [{ origin: url.origin, localStorage }] },
+    ...contextOptions,
+  });
+  const page = await context.newPage();
+  page.on('pageerror', error => pageErrors.push(error));
+  await page.addInitScript(writeSwitches, { prefix: SWITCH_KEY_PREFIX, switches, shouldOverwrite: false });
+  await preparePage?.(page);
+  await page.goto(url.href);
+  await getButton(page, 'Paste').waitFor();
+  return page;
+}
+
+export async function pasteText(page: Page, text: string) {
+  await page.evaluate(clipboardText => navigator.clipboard.writeText(clipboardText), text);
+  await pressButton(page, 'Paste');
+}
+
+/** Pastes `text` on Home and waits until Reading shows it. */
+export async function readPassage(page: Page, text: string) {
+  await pasteText(page, text);
+  await page.getByTestId('passage').waitFor();
+}
+
+export async function openPassage(text: string, options?: AppOptions) {
+  const page = await openApp(options);
+  await readPassage(page, text);
+  return page;
+}
