@@ -16,6 +16,7 @@ type WordRow = [
   isReadingGuessed: number,
   ruby: [relativeStart: number, relativeEnd: number, reading: ElidedString][],
   alternativeReadings: readonly string[],
+  lemmasByReading: NonNullable<Token['lemmasByReading']> | 0,
 ];
 
 export interface EncodedTokens {
@@ -51,6 +52,7 @@ function encodeWord(token: Token): WordRow {
       elideString(span.reading, token.reading),
     ]),
     token.alternativeReadings,
+    token.lemmasByReading ?? 0,
   ];
 }
 
@@ -68,6 +70,7 @@ function decodeWord(row: WordRow): Token {
     isReadingGuessed,
     ruby,
     alternativeReadings,
+    lemmasByReading,
   ] = row;
   const reading = expandString(elidedReading, surface);
   return {
@@ -88,6 +91,7 @@ function decodeWord(row: WordRow): Token {
       reading: expandString(spanReading, reading),
     })),
     alternativeReadings,
+    lemmasByReading: lemmasByReading || undefined,
     isReadingGuessed: isReadingGuessed === 1,
     senseId: null,
   };
