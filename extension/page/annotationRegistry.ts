@@ -1,0 +1,178 @@
+import type { RubySpan } from '../../engine/token';
+import { isComment, isElement, isText } from './nodeTypes';
+import { findBoundaryPoint, isSameRun, splitIntoSegments, type Segment, type TextRun } from './textRun';
+import { createRubyNodes, createWrapper, findEnclosingWrapper, isWrapper, unwrapInto } from './wrapper';
+
+/**
+ * Frameworks keep references to their text nodes, so an annotated run's nodes stay where they are,
+ * emptied, and a wrapper after the last one displays their text.
+ */
+interface Annotation {
+  run: TextRun;
+  parent: Node | null;
+  wrapper: Element;
+  /** The wrapper's current children for each segment of `run`, and the spans they were built from. */
+  renderings: { nodes: ChildNode[]; spans: readonly RubySpan[] }[];
+}
+
+/** Tracks the annotated text runs of one document, and adds and removes their wrappers. */
+export class AnnotationRegistry {
+  private readonly annotations = new Set<Annotation>();
+  /** Keyed by each annotation's text nodes and by its wrapper. */
+  private readonly annotationsByNode = new Map<Node, Annotation>();
+  /** Total UTF-16 length of the annotated runs. */
+  textLength = 0;
+
+  hasNode(node: Node): boolean {
+    return this.annotationsByNode.has(node);
+  }
+
+  /** Returns the text that `node` held before it was emptied, if it is annotated. */
+  getOriginalText(node: Text): string | undefined {
+    const run = this.annotationsByNode.get(node)?.run;
+    return run?.nodeTexts[run.nodes.indexOf(node)];
+  }
+
+  /** Reads the run that starts at `firstNode` as the page wrote it. */
+  readRun(firstNode: Text): TextRun {
+    const nodes: Text[] = [];
+    for (let node: Node | null = firstNode; node !== null; node = node.nextSibling) {
+      if (isText(node)) {
+        nodes.push(node);
+      } else if (isElement(node) && !this.hasNode(node)) {
+        break;
+      }
+    }
+    const nodeTexts = nodes.map(node => this.getOriginalText(node) ?? node.data);
+    return { nodes, nodeTexts, text: nodeTexts.join('') };
+  }
+
+  /** Points `range` at the nodes that currently display `segment`. */
+  selectSegment(range: Range, { run, index, start, end }: Segment): void {
+    const nodes = this.annotationsByNode.get(run.nodes[0])?.renderings[index]?.nodes;
+    if (nodes === undefined) {
+      range.setStart(...findBoundaryPoint(run.nodes, start));
+      range.setEnd(...findBoundaryPoint(run.nodes, end));
+    } else {
+      range.setStartBefore(nodes[0]);
+      range.setEndAfter(nodes[nodes.length - 1]);
+    }
+  }
+
+  /** Displays `spans` (offsets into the run) on `segment`, unless the page has changed its run. */
+  renderSegment(segment: Segment, spans: readonly RubySpan[]): void {
+    const { run } = segment;
+    if (!run.nodes[0].isConnected || !isSameRun(run, this.readRun(run.nodes[0]))) {
+      return;
+    }
+    const existing = this.annotationsByNode.get(run.nodes[0]);
+    if (JSON.stringify(spans) === JSON.stringify(existing?.renderings[segment.index].spans ?? [])) {
+      return;
+    }
+    const { renderings } = existing ?? this.createAnnotation(run);
+    const previousNodes = renderings[segment.index].nodes;
+    const nodes = createRubyNodes(run.text, segment, spans);
+    previousNodes[0].before(...nodes);
+    previousNodes.forEach(node => node.remove());
+    renderings[segment.index] = { nodes, spans };
+    if (renderings.every(rendering => rendering.spans.length === 0)) {
+      this.restoreNode(run.nodes[0]);
+    }
+  }
+
+  /** Restores the run that `node`, a text node or a wrapper, belongs to. */
+  restoreNode(node: Node): void {
+    const annotation = this.annotationsByNode.get(node);
+    if (annotation !== undefined) {
+      this.restoreRun(annotation);
+    }
+  }
+
+  /** Restores runs, oldest first, until `length` characters are restored or none is left. */
+  restoreOldest(length: number): void {
+    const targetLength = this.textLength - length;
+    for (const annotation of this.annotations) {
+      if (this.textLength <= targetLength) {
+        return;
+      }
+      this.restoreRun(annotation);
+    }
+  }
+
+  /** Restores every run that the page edited, moved, split or detached; returns their parents. */
+  restoreMutated(records: readonly MutationRecord[]): Node[] {
+    const mutatedNodes = new Set<Node | null>(
+      records.map(({ target }) => findEnclosingWrapper(target) ?? target),
+    );
+    const mutated = [...this.annotations].filter(
+      annotation =>
+        !annotation.wrapper.isConnected ||
+        mutatedNodes.has(annotation.wrapper) ||
+        annotation.run.nodes.some(node => mutatedNodes.has(node)) ||
+        (mutatedNodes.has(annotation.parent) && !isRunIntact(annotation)),
+    );
+    mutated.forEach(annotation => this.restoreRun(annotation, mutatedNodes));
+    return mutated.flatMap(annotation => annotation.parent ?? []);
+  }
+
+  private createAnnotation(run: TextRun): Annotation {
+    const renderings = splitIntoSegments(run).map(segment => ({
+      nodes: createRubyNodes(run.text, segment, []),
+      spans: [],
+    }));
+    const wrapper = createWrapper(renderings.flatMap(rendering => rendering.nodes));
+    run.nodes[run.nodes.length - 1].after(wrapper);
+    const annotation: Annotation = { run, parent: wrapper.parentNode, wrapper, renderings };
+    for (const node of run.nodes) {
+      node.data = '';
+      this.annotationsByNode.set(node, annotation);
+    }
+    this.annotationsByNode.set(wrapper, annotation);
+    this.annotations.add(annotation);
+    this.textLength += run.text.length;
+    return annotation;
+  }
+
+  /** Whatever the page wrote to `mutatedNodes` takes precedence over the original text. */
+  private restoreRun(annotation: Annotation, mutatedNodes: ReadonlySet<Node | null> = new Set()): void {
+    const { run, wrapper } = annotation;
+    [wrapper, ...run.nodes].forEach(node => this.annotationsByNode.delete(node));
+    this.annotations.delete(annotation);
+    this.textLength -= run.text.length;
+
+    if (mutatedNodes.has(wrapper) && !run.nodes.some(node => mutatedNodes.has(node))) {
+      unwrapInto(wrapper, run.nodes[0]);
+      return;
+    }
+    wrapper.remove();
+    run.nodes.forEach((node, index) => {
+      if (!mutatedNodes.has(node)) {
+        node.data = run.nodeTexts[index];
+      }
+    });
+  }
+}
+
+function findSibling(node: Node, direction: 'previousSibling' | 'nextSibling'): Node | null {
+  let sibling = node[direction];
+  while (isComment(sibling)) {
+    sibling = sibling[direction];
+  }
+  return sibling;
+}
+
+function isTextOrWrapper(node: Node | null): boolean {
+  return isText(node) || isWrapper(node);
+}
+
+/** True when the run's nodes and its wrapper are still consecutive and adjoin no other text. */
+function isRunIntact({ run, parent, wrapper }: Annotation): boolean {
+  return (
+    wrapper.parentNode === parent &&
+    run.nodes.every(
+      (node, index) => findSibling(node, 'nextSibling') === (run.nodes[index + 1] ?? wrapper),
+    ) &&
+    !isTextOrWrapper(findSibling(run.nodes[0], 'previousSibling')) &&
+    !isTextOrWrapper(findSibling(wrapper, 'nextSibling'))
+  );
+}

@@ -1,0 +1,41 @@
+import { isShadowRoot } from './nodeTypes';
+
+const EXCLUDED_SELECTOR = [
+  'head, title, script, style, noscript, iframe, object, canvas, audio, video, svg, math, rt, rp',
+  'code, pre, kbd, samp',
+  'textarea, select, datalist, option, [role="textbox"], [contenteditable]:not([contenteditable="false" i])',
+  // Code editors that draw their text outside the editable element.
+  '.monaco-editor, .CodeMirror, .ace_editor',
+  // The `lang` of html and body is left to page-level detection, because it is often wrong.
+  'body [lang|="zh" i], body [lang|="ko" i]',
+].join(', ');
+
+const INLINE_DISPLAY_VALUES = new Set(['inline', 'contents', 'ruby', 'ruby-base']);
+
+/** Returns the parent element of `node`, or the host when its parent is a shadow root. */
+function getComposedParent({ parentNode, parentElement }: Node): Element | null {
+  return isShadowRoot(parentNode) ? parentNode.host : parentElement;
+}
+
+/** True for an element whose whole subtree is left alone. */
+export function isExcluded(element: Element): boolean {
+  return element.matches(EXCLUDED_SELECTOR);
+}
+
+export function isInExcludedSubtree(element: Element): boolean {
+  if (document.designMode === 'on' || element.closest(EXCLUDED_SELECTOR) !== null) {
+    return true;
+  }
+  const root = element.getRootNode();
+  return isShadowRoot(root) && isInExcludedSubtree(root.host);
+}
+
+export function isInline(element: Element): boolean {
+  return INLINE_DISPLAY_VALUES.has(getComputedStyle(element).display);
+}
+
+/** Returns the nearest inclusive ancestor of `element` that is not inline. */
+export function findBlock(element: Element): Element {
+  const parent = getComposedParent(element);
+  return parent !== null && isInline(element) ? findBlock(parent) : element;
+}

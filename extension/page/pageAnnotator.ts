@@ -1,0 +1,198 @@
+import type { FuriganaSettings } from '../../engine/furigana/gradeFilter';
+import type { RubySpan } from '../../engine/token';
+import { sendToBackground } from '../common/messages';
+import { AnnotationRegistry } from './annotationRegistry';
+import { findBlock, isInExcludedSubtree } from './elements';
+import { isElement, isShadowRoot, isText } from './nodeTypes';
+import { ParagraphQueue } from './paragraphQueue';
+import { distributeSpans, type Paragraph } from './paragraphs';
+import { preserveSelection } from './selection';
+import { adoptRubyStyles } from './shadowStyles';
+import { SubtreeScanner } from './subtreeScanner';
+import { VolatileTextTracker } from './volatileTextTracker';
+import { unwrapInto } from './wrapper';
+
+const OBSERVER_OPTIONS: MutationObserverInit = {
+  subtree: true,
+  childList: true,
+  characterDataOldValue: true,
+  attributeFilter: ['contenteditable'],
+};
+const SCROLL_THROTTLE_MS = 100;
+const RESTORE_BATCH_LENGTH = 2000;
+
+/** Keeps the ruby of one document in step with its text, in short tasks. */
+export class PageAnnotator {
+  private readonly registry = new AnnotationRegistry();
+  private readonly queue = new ParagraphQueue(this.registry, () => this.scheduleStep());
+  private readonly volatileText = new VolatileTextTracker(parent => this.markChanged(parent));
+  private readonly observer = new MutationObserver(records => this.handleMutations(records));
+  private readonly scanner = new SubtreeScanner(
+    {
+      onKanjiText: parent => this.enqueueParent(parent, false),
+      onWrapper: wrapper => this.checkWrapper(wrapper),
+      onShadowRoot: root => this.observer.observe(root, OBSERVER_OPTIONS),
+    },
+    () => this.scheduleStep(),
+  );
+  /** Nodes whose text changed. Finding their blocks computes styles, so it waits for the next step. */
+  private readonly changedParents = new Set<Node>();
+  /** Null while furigana are off. */
+  private settings: FuriganaSettings | null = null;
+  private isStepPending = false;
+
+  constructor(private readonly onFailure: (error: unknown) => void) {}
+
+  /** Starts annotating, or applies a new grade filter to the annotated page. */
+  start(settings: FuriganaSettings): void {
+    if (settings.furiganaMinGrade === this.settings?.furiganaMinGrade) {
+      return;
+    }
+    this.settings = settings;
+    this.observer.observe(document, OBSERVER_OPTIONS);
+    document.addEventListener('scroll', this.handleScroll, { capture: true, passive: true });
+    this.scanner.addSubtree(document.documentElement);
+  }
+
+  /** Restores the page's markup. Mutations are still handled until the last run is restored. */
+  stop(): void {
+    if (this.settings !== null) {
+      this.settings = null;
+      this.scheduleStep();
+    }
+  }
+
+  /** Intersection entries do not report scrolling within one tall block. */
+  private readonly handleScroll = (): void => this.scheduleStep(SCROLL_THROTTLE_MS);
+
+  private scheduleStep(delay = 0): void {
+    if (!this.isStepPending) {
+      this.isStepPending = true;
+      setTimeout(() => this.runStep(), delay);
+    }
+  }
+
+  private runStep(): void {
+    this.isStepPending = false;
+    if (this.settings === null) {
+      this.restoreBatch();
+      return;
+    }
+    this.mutatePage(() => this.scanner.scanSlice());
+    this.changedParents.forEach(parent => this.enqueueParent(parent, true));
+    this.changedParents.clear();
+    const batch = this.queue.takeBatch();
+    if (batch.length > 0) {
+      this.isStepPending = true;
+      this.annotateBatch(batch, this.settings)
+        .catch(this.onFailure)
+        .finally(() => {
+          this.isStepPending = false;
+          this.scheduleStep();
+        });
+    } else if (!this.scanner.isFinished) {
+      this.scheduleStep();
+    }
+  }
+
+  private restoreBatch(): void {
+    this.mutatePage(() => this.registry.restoreOldest(RESTORE_BATCH_LENGTH));
+    if (this.registry.textLength > 0) {
+      this.scheduleStep();
+      return;
+    }
+    this.observer.disconnect();
+    document.removeEventListener('scroll', this.handleScroll, { capture: true });
+    this.scanner.clear();
+    this.queue.clear();
+    this.changedParents.clear();
+  }
+
+  private async annotateBatch(batch: Paragraph[], settings: FuriganaSettings): Promise<void> {
+    const texts = batch.map(paragraph => paragraph.text);
+    const spansByParagraph = await sendToBackground({ type: 'getRuby', texts, settings });
+    if (settings !== this.settings) {
+      return;
+    }
+    this.mutatePage(() =>
+      batch.forEach((paragraph, index) => this.renderParagraph(paragraph, spansByParagraph[index])),
+    );
+
+    const annotatedRuns = batch
+      .flatMap(paragraph => paragraph.parts.map(part => part.segment.run))
+      .filter(run => this.registry.hasNode(run.nodes[0]));
+    // The page's mutation observers run before this continuation, so these changes are their reaction.
+    await Promise.resolve();
+    this.handleMutations(this.observer.takeRecords());
+    this.volatileText.recordReverts(annotatedRuns.filter(run => !this.registry.hasNode(run.nodes[0])));
+  }
+
+  private renderParagraph(paragraph: Paragraph, spans: RubySpan[]): void {
+    const spansByPart = distributeSpans(paragraph, spans);
+    paragraph.parts.forEach(({ segment }, index) => {
+      if (this.volatileText.isVolatile(segment.run)) {
+        return;
+      }
+      const root = segment.run.nodes[0].getRootNode();
+      if (isShadowRoot(root)) {
+        this.observer.observe(root, OBSERVER_OPTIONS);
+        adoptRubyStyles(root);
+      }
+      this.registry.renderSegment(segment, spansByPart[index]);
+    });
+  }
+
+  /** Runs `mutate` after the page's pending mutations are handled, and discards its own records. */
+  private mutatePage(mutate: () => void): void {
+    this.handleMutations(this.observer.takeRecords());
+    preserveSelection(mutate);
+    this.observer.takeRecords();
+  }
+
+  /** Runs before the next paint, so text that the page changed is never displayed stale or twice. */
+  private handleMutations(records: MutationRecord[]): void {
+    if (records.length === 0) {
+      return;
+    }
+    for (const { type, target, addedNodes, oldValue } of records) {
+      if (isText(target)) {
+        this.volatileText.recordEdit(target, this.registry.getOriginalText(target) ?? oldValue ?? '');
+      }
+      this.markChanged(type === 'characterData' ? target.parentNode : target);
+      for (const node of type === 'attributes' ? [target] : addedNodes) {
+        if (isElement(node)) {
+          this.scanner.addSubtree(node);
+        }
+      }
+    }
+    this.registry.restoreMutated(records).forEach(parent => this.markChanged(parent));
+    this.observer.takeRecords();
+    this.queue.removeDetachedBlocks();
+  }
+
+  private markChanged(parent: Node | null): void {
+    if (parent !== null) {
+      this.changedParents.add(parent);
+      this.scheduleStep();
+    }
+  }
+
+  private enqueueParent(parent: Node | null, isLikelyVisible: boolean): void {
+    const element = isShadowRoot(parent) ? parent.host : parent;
+    if (isElement(element) && element.isConnected) {
+      this.queue.addBlock(findBlock(element), isLikelyVisible);
+    }
+  }
+
+  private checkWrapper(wrapper: Element): void {
+    const { parentNode, previousSibling } = wrapper;
+    if (!this.registry.hasNode(wrapper)) {
+      // A copy that the page made with `cloneNode` or `innerHTML`.
+      const hasEmptiedNode = isText(previousSibling) && previousSibling.length === 0;
+      unwrapInto(wrapper, hasEmptiedNode ? previousSibling : new Text());
+    } else if (isInExcludedSubtree(wrapper)) {
+      this.registry.restoreNode(wrapper);
+    }
+    this.enqueueParent(parentNode, false);
+  }
+}

@@ -1,0 +1,147 @@
+import type { AnnotationRegistry } from './annotationRegistry';
+import { collectParagraphs, type Paragraph } from './paragraphs';
+
+/** A batch is closed once it reaches this many characters, which bounds each task and layout. */
+const BATCH_LENGTH = 500;
+/** Text within this many viewport sizes of the viewport is annotated ahead of scrolling. */
+const LOOKAHEAD_VIEWPORTS = 2;
+/** Text farther away is annotated only while fewer than this many characters are. */
+const EAGER_LENGTH = 20_000;
+
+interface QueueEntry {
+  block: Element;
+  paragraph: Paragraph;
+}
+
+/** Returns the gap between `rect` and the viewport in viewport sizes; Infinity if it is not rendered. */
+function getViewportDistance(rect: DOMRect): number {
+  if (rect.width === 0 && rect.height === 0) {
+    return Infinity;
+  }
+  const { innerWidth, innerHeight } = window;
+  return Math.max(
+    0,
+    rect.top / innerHeight - 1,
+    -rect.bottom / innerHeight,
+    rect.left / innerWidth - 1,
+    -rect.right / innerWidth,
+  );
+}
+
+/** Blocks awaiting ruby. Their paragraphs are taken nearest to the viewport first. */
+export class ParagraphQueue {
+  /** The value is null until the block's paragraphs are first needed. */
+  private readonly pendingBlocks = new Map<Element, Set<Paragraph> | null>();
+  /** The pending blocks whose paragraphs are worth measuring. */
+  private readonly nearbyBlocks = new Set<Element>();
+  private readonly observer: IntersectionObserver;
+  /** Reused, because every live range slows each DOM mutation until it is garbage-collected. */
+  private readonly range = new Range();
+
+  constructor(
+    private readonly registry: AnnotationRegistry,
+    onVisibilityChange: () => void,
+  ) {
+    const margin = `${LOOKAHEAD_VIEWPORTS * 100}%`;
+    this.observer = new IntersectionObserver(
+      entries => {
+        entries.forEach(entry => this.updateNearbyBlocks(entry));
+        onVisibilityChange();
+      },
+      { rootMargin: margin, scrollMargin: margin },
+    );
+  }
+
+  /** Queues all of `block`. `isLikelyVisible` skips the wait for its first intersection entry. */
+  addBlock(block: Element, isLikelyVisible: boolean): void {
+    this.pendingBlocks.set(block, null);
+    this.observer.observe(block);
+    if (isLikelyVisible) {
+      this.nearbyBlocks.add(block);
+    }
+  }
+
+  removeDetachedBlocks(): void {
+    for (const block of this.pendingBlocks.keys()) {
+      if (!block.isConnected) {
+        this.removeBlock(block);
+      }
+    }
+  }
+
+  clear(): void {
+    this.observer.disconnect();
+    this.pendingBlocks.clear();
+    this.nearbyBlocks.clear();
+  }
+
+  takeBatch(): Paragraph[] {
+    const batch: Paragraph[] = [];
+    let batchLength = 0;
+    for (const { block, paragraph } of this.iterateByPriority()) {
+      const paragraphs = this.getParagraphs(block);
+      paragraphs.delete(paragraph);
+      if (paragraphs.size === 0) {
+        this.removeBlock(block);
+      }
+      batch.push(paragraph);
+      batchLength += paragraph.text.length;
+      if (batchLength >= BATCH_LENGTH) {
+        break;
+      }
+    }
+    return batch;
+  }
+
+  private *iterateByPriority(): Generator<QueueEntry> {
+    yield* [...this.iterateEntries(this.nearbyBlocks)]
+      .map(entry => ({ ...entry, distance: this.measureDistance(entry.paragraph) }))
+      .filter(({ distance }) => distance <= LOOKAHEAD_VIEWPORTS)
+      .sort((left, right) => left.distance - right.distance);
+    if (this.registry.textLength < EAGER_LENGTH) {
+      yield* this.iterateEntries(this.pendingBlocks.keys());
+    }
+  }
+
+  private *iterateEntries(blocks: Iterable<Element>): Generator<QueueEntry> {
+    for (const block of blocks) {
+      const paragraphs = this.getParagraphs(block);
+      if (paragraphs.size === 0) {
+        this.removeBlock(block);
+      }
+      for (const paragraph of paragraphs) {
+        yield { block, paragraph };
+      }
+    }
+  }
+
+  private getParagraphs(block: Element): Set<Paragraph> {
+    const paragraphs = this.pendingBlocks.get(block) ?? new Set(collectParagraphs(block, this.registry));
+    this.pendingBlocks.set(block, paragraphs);
+    return paragraphs;
+  }
+
+  private measureDistance({ parts }: Paragraph): number {
+    const distances = parts.map(({ segment }) => {
+      this.registry.selectSegment(this.range, segment);
+      return getViewportDistance(this.range.getBoundingClientRect());
+    });
+    return Math.min(...distances);
+  }
+
+  private updateNearbyBlocks({ target, isIntersecting }: IntersectionObserverEntry): void {
+    // The paragraphs of a long block can overflow its box, as in a body with `height: 100%`.
+    const canOverflow = (this.pendingBlocks.get(target)?.size ?? 0) > 1;
+    if (isIntersecting && this.pendingBlocks.has(target)) {
+      this.nearbyBlocks.add(target);
+    } else if (!canOverflow) {
+      this.nearbyBlocks.delete(target);
+    }
+  }
+
+  private removeBlock(block: Element): void {
+    this.observer.unobserve(block);
+    this.pendingBlocks.delete(block);
+    this.nearbyBlocks.delete(block);
+  }
+}
