@@ -1,7 +1,7 @@
-import { type DB, open as openSqlite } from '@op-engineering/op-sqlite';
+import { open as openSqlite } from '@op-engineering/op-sqlite';
 import SystemClipboard from '@react-native-clipboard/clipboard';
 import ImageEditor from '@react-native-community/image-editor';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { createMMKV, type MMKV } from 'react-native-mmkv';
@@ -9,6 +9,8 @@ import { NitroModules } from 'react-native-nitro-modules';
 import { openSettings, PERMISSIONS, request as requestPermission } from 'react-native-permissions';
 import { createLazyAnalyzer } from '../engine/analyzer/createLazyAnalyzer';
 import { createDictionary } from '../engine/dictionary/createDictionary';
+import { createLazyQuery } from '../engine/dictionary/createLazyQuery';
+import type { SqlQuery, SqlValue } from '../engine/dictionary/types';
 import dataVersions from '../generated/versions.json';
 import type { Services } from '../src/services/services';
 import type { PhonePlatform, System } from '../src/services/system';
@@ -16,7 +18,6 @@ import { createClipboard } from './adapters/clipboard';
 import { createPhotos } from './adapters/photos';
 import { createRecognizer } from './adapters/recognizer';
 import { createSpeaker } from './adapters/speaker';
-import { createSqlQuery } from './adapters/sqlQuery';
 import { createStorage } from './adapters/storage';
 import { createTranslator } from './adapters/translator';
 import type { AppFiles } from './module/specs/AppFiles.nitro';
@@ -29,9 +30,14 @@ import type { TemporaryImages } from './module/specs/TemporaryImages.nitro';
 const LEXICON_FILE_NAME = 'lexicon.bin';
 const DICTIONARY_FILE_NAME = 'dictionary.sqlite';
 
-async function openDictionary(files: AppFiles): Promise<DB> {
+async function openDictionary(files: AppFiles): Promise<SqlQuery> {
   const location = await files.installAsset(DICTIONARY_FILE_NAME, dataVersions.dictionary);
-  return openSqlite({ name: DICTIONARY_FILE_NAME, location, readOnly: true });
+  const database = openSqlite({ name: DICTIONARY_FILE_NAME, location, readOnly: true });
+  return async (sql, parameters) => {
+    const { rows } = await database.execute(sql, parameters);
+    // The dictionary has no BLOB columns, so every value is a SqlValue.
+    return rows as Record<string, SqlValue>[];
+  };
 }
 
 function openRecords(files: AppFiles): MMKV {
@@ -48,6 +54,7 @@ function createSystem(platform: PhonePlatform): System {
   return {
     platform,
     hideSplashScreen: () => BootSplash.hide({ fade: true }),
+    setAppearance: appearance => Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
     openAppSettings: () => openSettings('application'),
     shareFuriganaSettings: settings =>
       appGroup?.writeFuriganaSettings(settings.furiganaOn, settings.furiganaMinGrade),
@@ -65,7 +72,7 @@ export function createNativeServices(): Services {
   return {
     analyzer: createLazyAnalyzer(() => files.mapAsset(LEXICON_FILE_NAME), dataVersions.analyzer),
     clipboard: createClipboard(SystemClipboard, platform),
-    dictionary: createDictionary(createSqlQuery(() => openDictionary(files))),
+    dictionary: createDictionary(createLazyQuery(() => openDictionary(files))),
     photos: createPhotos(images, {
       requestCameraPermission: () =>
         requestPermission(platform === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA),
