@@ -1,0 +1,112 @@
+import { getCenter, uniteIntervals, type Interval } from '../../engine/layout/geometry';
+import { sampleInk } from './ink';
+import { containsPoint, selectRegion, toImagePoint, type LineBox } from './lineBox';
+import type { Raster } from './raster';
+
+/** The detected box is sampled at this thickness in pixels. The other distances are fractions of it. */
+const SAMPLE_THICKNESS = 48;
+const SIDE_MARGIN = 0.2;
+/** The detector often stops short of a bracket, a full stop or 一. */
+const END_MARGIN = 1;
+const INK_THRESHOLD = 0.4;
+/** In a line this long, a blank row cannot be the gap between the strokes of 二 or い. */
+const LONG_LINE_LENGTH = 3;
+const LONG_LINE_CORE = 0.15;
+const SHORT_LINE_CORE = 0.35;
+
+function countInk({ width, values }: Raster, columns: Interval, rows: Interval): number {
+  let count = 0;
+  for (let row = rows.start; row < rows.end; row++) {
+    for (let column = columns.start; column < columns.end; column++) {
+      count += values[row * width + column] >= INK_THRESHOLD ? 1 : 0;
+    }
+  }
+  return count;
+}
+
+function selectIndex(index: number): Interval {
+  return { start: index, end: index + 1 };
+}
+
+/** Returns the index ranges in which `profile` is not zero. */
+function findRuns(profile: readonly number[]): Interval[] {
+  const runs: Interval[] = [];
+  profile.forEach((count, index) => {
+    const lastRun = runs.at(-1);
+    if (count > 0 && lastRun?.end === index) {
+      lastRun.end += 1;
+    } else if (count > 0) {
+      runs.push(selectIndex(index));
+    }
+  });
+  return runs;
+}
+
+/** Cuts at the emptiest row on each side, which separates the line from furigana and from its neighbours. */
+function findInkRows(ink: Raster, columns: Interval, coreRadius: number): Interval | null {
+  const profile = Array.from({ length: ink.height }, (_, row) => countInk(ink, columns, selectIndex(row)));
+  const upperProfile = profile.slice(0, Math.round(ink.height / 2 - coreRadius));
+  const lowerStart = Math.round(ink.height / 2 + coreRadius);
+  const top = upperProfile.lastIndexOf(Math.min(...upperProfile));
+  const bottom = profile.indexOf(Math.min(...profile.slice(lowerStart)), lowerStart);
+  const runs = findRuns(profile.map((count, row) => (row > top && row < bottom ? count : 0)));
+  return runs.length > 0 ? uniteIntervals(runs) : null;
+}
+
+/** Fits `box` to the ink of its own line, or returns null when it holds none. `allBoxes` includes `box`. */
+export function fitBoxToInk(
+  luminance: Raster,
+  box: LineBox,
+  contrast: number,
+  allBoxes: readonly LineBox[],
+): LineBox | null {
+  const scale = SAMPLE_THICKNESS / box.thickness;
+  const searchBox = {
+    ...box,
+    length: box.length + 2 * END_MARGIN * box.thickness,
+    thickness: (1 + 2 * SIDE_MARGIN) * box.thickness,
+  };
+  const ink = sampleInk(luminance, searchBox, contrast, scale);
+  const toLocalInterval = ({ start, end }: Interval, size: number): Interval => ({
+    start: (start - size / 2) / scale,
+    end: (end - size / 2) / scale,
+  });
+
+  const detectedColumns = {
+    start: END_MARGIN * SAMPLE_THICKNESS,
+    end: ink.width - END_MARGIN * SAMPLE_THICKNESS,
+  };
+  const core = box.length >= LONG_LINE_LENGTH * box.thickness ? LONG_LINE_CORE : SHORT_LINE_CORE;
+  const rows = findInkRows(ink, detectedColumns, core * SAMPLE_THICKNESS);
+  if (rows === null) {
+    return null;
+  }
+
+  const belongsToLine = (run: Interval): boolean => {
+    const center = getCenter(run);
+    const inset = Math.min(center - detectedColumns.start, detectedColumns.end - center);
+    // A frame or a bubble's outline continues past the sides of the line.
+    const isEnclosed =
+      countInk(ink, run, selectIndex(rows.start - 1)) === 0 ||
+      countInk(ink, run, selectIndex(rows.end)) === 0;
+    if (inset >= 0) {
+      return isEnclosed || inset > SIDE_MARGIN * SAMPLE_THICKNESS;
+    }
+    const imagePoint = toImagePoint(box, [getCenter(toLocalInterval(run, ink.width)), 0]);
+    return (
+      isEnclosed &&
+      run.start > 0 &&
+      run.end < ink.width &&
+      !allBoxes.some(other => containsPoint(other, imagePoint))
+    );
+  };
+  const profile = Array.from({ length: ink.width }, (_, column) => countInk(ink, selectIndex(column), rows));
+  const runs = findRuns(profile).filter(belongsToLine);
+  if (runs.length === 0) {
+    return null;
+  }
+  return selectRegion(box, {
+    x: toLocalInterval(uniteIntervals(runs), ink.width),
+    y: toLocalInterval(rows, ink.height),
+  });
+}
