@@ -33,6 +33,8 @@ module.exports = {
         '@typescript-eslint/consistent-type-imports': 'error',
         '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
         '@typescript-eslint/no-explicit-any': 'error',
+        // memo(function Name() {}) repeats the name for React DevTools.
+        '@typescript-eslint/no-shadow': ['error', { ignoreOnInitialization: true }],
         'no-undef': 'off',
       },
     },

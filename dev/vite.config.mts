@@ -1,11 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
+import { createOcrPlugin } from './ocr/vitePlugin.mts';
 import { createWorkletsPlugin } from './workletsPlugin.mts';
 
 export default defineConfig({
   root: fileURLToPath(new URL('.', import.meta.url)),
-  plugins: [createWorkletsPlugin(), rnw({ jsxImportSource: 'nativewind' })],
+  plugins: [createWorkletsPlugin(), rnw({ jsxImportSource: 'nativewind' }), createOcrPlugin()],
   optimizeDeps: { rolldownOptions: { plugins: [createWorkletsPlugin()] } },
   server: { host: '127.0.0.1' },
   preview: { host: '127.0.0.1' },

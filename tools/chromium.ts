@@ -21,5 +21,8 @@ function findChromium(): string {
 }
 
 export function getLaunchOptions(extraArguments: string[] = []): LaunchOptions {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic', ...extraArguments] };
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none', ...extraArguments],
+  };
 }

@@ -11,6 +11,7 @@ import {
 import { Keyboard } from 'react-native';
 import { useHardwareBack } from '../navigation/useHardwareBack';
 import { SHEET_ANIMATION_MS, SheetPanel, type SheetProps } from './SheetPanel';
+import { useShowToast } from './ToastProvider';
 
 /** Lets `Screen` hide its content from screen readers while a sheet is open. */
 export const OpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
@@ -19,6 +20,7 @@ export const OpenSheetCountContext = createContext<Dispatch<SetStateAction<numbe
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen, onClose } = props;
   const setOpenSheetCount = useContext(OpenSheetCountContext);
+  const showToast = useShowToast();
   // Remains true during the closing animation.
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) {
@@ -30,10 +32,12 @@ export function Sheet(props: SheetProps): ReactElement | null {
     if (!isOpen) {
       return undefined;
     }
+    // Both would cover the sheet.
     Keyboard.dismiss();
+    showToast(null);
     setOpenSheetCount?.(count => count + 1);
     return () => setOpenSheetCount?.(count => count - 1);
-  }, [isOpen, setOpenSheetCount]);
+  }, [isOpen, setOpenSheetCount, showToast]);
 
   const isClosing = isMounted && !isOpen;
   useEffect(() => {

@@ -15,7 +15,8 @@ interface ToastContent {
   action?: { label: string; onPress(): void };
 }
 
-type ShowToast = (toast: ToastContent) => void;
+/** Null dismisses the current toast. */
+type ShowToast = (toast: ToastContent | null) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 

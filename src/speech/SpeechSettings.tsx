@@ -37,7 +37,7 @@ export function SpeechSettings(): ReactElement {
     <>
       <SectionTitle title="Speech" />
       <FormRow label="Rate">
-        <View className="min-w-56 grow flex-row items-center gap-2">
+        <View className="grow basis-56 flex-row items-center gap-2">
           <Slider
             aria-label="Speech rate"
             aria-valuemin={MIN_SPEECH_RATE * 100}

@@ -21,6 +21,7 @@ interface ToolbarButtonProps {
   label: string;
   onPress(): void;
   isActive?: boolean;
+  isExpanded?: boolean;
   isStarred?: boolean;
   disabled?: boolean;
 }
@@ -30,14 +31,15 @@ function ToolbarButton({
   label,
   onPress,
   isActive = false,
+  isExpanded,
   isStarred = false,
   disabled,
 }: ToolbarButtonProps): ReactElement {
-  const color = isActive ? 'accent' : 'muted';
+  const color = isActive || isExpanded ? 'accent' : 'muted';
   return (
     <Touchable
-      aria-label={label}
-      accessibilityState={{ selected: isActive || isStarred }}
+      aria-label={isStarred ? `Remove ${label}` : label}
+      aria-expanded={isExpanded}
       className="flex-1 items-center justify-center gap-0.5"
       disabled={disabled}
       onPress={onPress}
@@ -74,7 +76,7 @@ export function ReadingToolbar(props: ReadingToolbarProps): ReactElement {
         <ToolbarButton
           icon={Languages}
           label="Translate"
-          isActive={props.isTranslationOpen}
+          isExpanded={props.isTranslationOpen}
           disabled={!props.canTranslate}
           onPress={props.onToggleTranslation}
         />

@@ -1,6 +1,6 @@
 // The test set-ups that the UI libraries ship. Services are injected, never mocked.
 import 'react-native-gesture-handler/jestSetup';
-import { setUpTests } from 'react-native-reanimated';
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock(
@@ -9,3 +9,5 @@ jest.mock(
 );
 
 setUpTests();
+// @gorhom/bottom-sheet passes dependency arrays, about which Reanimated warns on phones.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });

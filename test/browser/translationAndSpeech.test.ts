@@ -1,0 +1,55 @@
+import { findText, getButton, openPassage, pressButton } from './support/app';
+import { installRecordingVoice } from './support/voice';
+
+const LONG_PASSAGE = '新しい本を読みます。\n'.repeat(200);
+
+/** Resolves with true once the element is entirely inside the passage's viewport. */
+async function waitUntilInView(page, locator) {
+  const result = await page.waitForFunction(
+    ([element, list]) => {
+      const [box, listBox] = [element.getBoundingClientRect(), list.getBoundingClientRect()];
+      return box.top >= listBox.top && box.bottom <= listBox.bottom;
+    },
+    [await locator.elementHandle(), await page.getByTestId('passage').elementHandle()],
+  );
+  return result.jsonValue();
+}
+
+test('Acceptance check 5: Offline translation', async () => {
+  const page = await openPassage('本を読む。', { switches: { packStatus: 'ready' } });
+  await page.context().setOffline(true);
+  await pressButton(page, 'Translate');
+  expect(await findText(page, '[en]')).toBe('[en] 本を読む。');
+  expect(await page.getByRole('alert').count()).toBe(0);
+});
+
+test('Acceptance check 6: Missing translation pack', async () => {
+  const page = await openPassage('本を読む。', { switches: { packStatus: 'notDownloaded' } });
+  await page.context().setOffline(true);
+  await pressButton(page, 'Translate');
+  expect(await page.getByRole('alert').textContent()).toBe('Connect once to download the language pack');
+});
+
+test('Translate brings the panel into view below a long passage', async () => {
+  const page = await openPassage(LONG_PASSAGE, { switches: { packStatus: 'ready' } });
+  await pressButton(page, 'Translate');
+  expect(await waitUntilInView(page, page.getByText('[en]').nth(2))).toBe(true);
+});
+
+test('Acceptance check 7: Speech', async () => {
+  const page = await openPassage('新聞を読む。', { preparePage: installRecordingVoice });
+  await pressButton(page, 'Speak');
+  await pressButton(page, 'Stop');
+  await getButton(page, 'Speak').waitFor();
+  expect(await page.evaluate(() => window.voiceLog)).toEqual(['local ja-JP: 新聞を読む。', 'cancelled']);
+});
+
+test('the spoken sentence stays in view', async () => {
+  const page = await openPassage(LONG_PASSAGE, { preparePage: installRecordingVoice });
+  await pressButton(page, 'Speak');
+  for (let sentenceIndex = 0; sentenceIndex < 25; sentenceIndex++) {
+    await page.evaluate(() => window.finishUtterance());
+  }
+  const highlight = page.getByTestId('ruby-row').nth(25).getByTestId('spoken-highlight');
+  expect(await waitUntilInView(page, highlight)).toBe(true);
+});
