@@ -1,19 +1,19 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { getSelectedText } from '../../layout/selectedText';
 import { loadAnalyzer } from '../../lexicon/loadAnalyzer';
 import type { Predictor } from '../types';
 
-const POINT_SCHEMA = z.tuple([z.number(), z.number()]);
+const POINT_SCHEMA = v.tuple([v.number(), v.number()]);
 
-const INPUT_SCHEMA = z.object({
-  id: z.unknown(),
-  width: z.number(),
-  height: z.number(),
-  lines: z.array(
-    z.object({
-      text: z.string(),
-      quad: z.tuple([POINT_SCHEMA, POINT_SCHEMA, POINT_SCHEMA, POINT_SCHEMA]).nullable().default(null),
-      confidence: z.number().default(1),
+const INPUT_SCHEMA = v.object({
+  id: v.unknown(),
+  width: v.number(),
+  height: v.number(),
+  lines: v.array(
+    v.object({
+      text: v.string(),
+      quad: v.nullish(v.tuple([POINT_SCHEMA, POINT_SCHEMA, POINT_SCHEMA, POINT_SCHEMA]), null),
+      confidence: v.nullish(v.number(), 1),
     }),
   ),
 });
@@ -21,7 +21,7 @@ const INPUT_SCHEMA = z.object({
 export function createPredictor(): Predictor {
   const { scoreText } = loadAnalyzer();
   return input => {
-    const { id, ...page } = INPUT_SCHEMA.parse(input);
+    const { id, ...page } = v.parse(INPUT_SCHEMA, input);
     return { id, text: getSelectedText(page, scoreText) };
   };
 }
