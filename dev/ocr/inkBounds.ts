@@ -1,4 +1,4 @@
-import { getCenter, uniteIntervals, type Interval } from '../../engine/layout/geometry';
+import { getCenter, getLength, uniteIntervals, type Interval } from '../../engine/layout/geometry';
 import { sampleInk } from './ink';
 import { containsPoint, selectRegion, toImagePoint, type LineBox } from './lineBox';
 import type { Raster } from './raster';
@@ -13,6 +13,10 @@ const INK_THRESHOLD = 0.4;
 const LONG_LINE_LENGTH = 3;
 const LONG_LINE_CORE = 0.15;
 const SHORT_LINE_CORE = 0.35;
+/** A box this small is a full stop or a comma that the detector took for a line of its own. */
+const MAX_MARK_SIZE = 0.6;
+const MAX_DOT_SIZE = 0.22;
+const MIN_LEADER_DOT_COUNT = 2;
 
 function countInk({ width, values }: Raster, columns: Interval, rows: Interval): number {
   let count = 0;
@@ -53,6 +57,22 @@ function findInkRows(ink: Raster, columns: Interval, coreRadius: number): Interv
   return runs.length > 0 ? uniteIntervals(runs) : null;
 }
 
+/** Drops the dots that lead from a dish towards its price, which Tesseract would read as kana. */
+function dropLeaders(runs: readonly Interval[], profile: readonly number[]): readonly Interval[] {
+  const maxSize = MAX_DOT_SIZE * SAMPLE_THICKNESS;
+  const isCharacter = (run: Interval): boolean =>
+    Math.max(getLength(run), ...profile.slice(run.start, run.end)) > maxSize;
+  const characterCount = runs.findLastIndex(isCharacter) + 1;
+  const dots = runs.slice(characterCount);
+  // An ellipsis ends with the line, whereas leaders go on to the edge of the sample.
+  const reachesEdge = dots.some(dot => dot.end > profile.length - SAMPLE_THICKNESS / 2);
+  return dots.length >= MIN_LEADER_DOT_COUNT && reachesEdge ? runs.slice(0, characterCount) : runs;
+}
+
+function extendEnds(box: LineBox, margin: number): LineBox {
+  return { ...box, length: box.length + 2 * margin * box.thickness };
+}
+
 /** Fits `box` to the ink of its own line, or returns null when it holds none. `allBoxes` includes `box`. */
 export function fitBoxToInk(
   luminance: Raster,
@@ -62,8 +82,7 @@ export function fitBoxToInk(
 ): LineBox | null {
   const scale = SAMPLE_THICKNESS / box.thickness;
   const searchBox = {
-    ...box,
-    length: box.length + 2 * END_MARGIN * box.thickness,
+    ...extendEnds(box, END_MARGIN),
     thickness: (1 + 2 * SIDE_MARGIN) * box.thickness,
   };
   const ink = sampleInk(luminance, searchBox, contrast, scale);
@@ -82,6 +101,7 @@ export function fitBoxToInk(
     return null;
   }
 
+  const rivalBoxes = allBoxes.filter(other => other !== box && other.length > MAX_MARK_SIZE * box.thickness);
   const belongsToLine = (run: Interval): boolean => {
     const center = getCenter(run);
     const inset = Math.min(center - detectedColumns.start, detectedColumns.end - center);
@@ -93,15 +113,13 @@ export function fitBoxToInk(
       return isEnclosed || inset > SIDE_MARGIN * SAMPLE_THICKNESS;
     }
     const imagePoint = toImagePoint(box, [getCenter(toLocalInterval(run, ink.width)), 0]);
-    return (
-      isEnclosed &&
-      run.start > 0 &&
-      run.end < ink.width &&
-      !allBoxes.some(other => containsPoint(other, imagePoint))
-    );
+    // A mark between two parts of a split line goes to the first part.
+    const reach = center < detectedColumns.start ? END_MARGIN : 0;
+    const isClaimed = rivalBoxes.some(rival => containsPoint(extendEnds(rival, reach), imagePoint));
+    return isEnclosed && run.start > 0 && run.end < ink.width && !isClaimed;
   };
   const profile = Array.from({ length: ink.width }, (_, column) => countInk(ink, selectIndex(column), rows));
-  const runs = findRuns(profile).filter(belongsToLine);
+  const runs = dropLeaders(findRuns(profile), profile).filter(belongsToLine);
   if (runs.length === 0) {
     return null;
   }

@@ -1,4 +1,4 @@
-import { createWorker, OEM, PSM, type Worker as TesseractWorker } from 'tesseract.js';
+import { createWorker, OEM, type PSM, type Worker as TesseractWorker } from 'tesseract.js';
 import type { RecognizedLine, TextDirection } from '../../engine/layout/types';
 import { getAssetUrl } from './assetUrl';
 
@@ -8,6 +8,7 @@ export type LineReading = Omit<RecognizedLine, 'quad'>;
 export type LineReader = (
   imageFile: Uint8Array<ArrayBuffer>,
   direction: TextDirection,
+  mode: PSM,
 ) => Promise<LineReading>;
 
 async function startTesseract(language: string): Promise<TesseractWorker> {
@@ -22,15 +23,16 @@ async function startTesseract(language: string): Promise<TesseractWorker> {
       errorHandler: reject,
     }).then(resolve, reject);
   });
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_LINE, tessedit_do_invert: '0' });
+  await worker.setParameters({ tessedit_do_invert: '0' });
   return worker;
 }
 
 export async function loadLineReader(): Promise<LineReader> {
   const [horizontal, vertical] = await Promise.all([startTesseract('jpn'), startTesseract('jpn_vert')]);
   const workers = { horizontal, vertical };
-  return async (imageFile, direction) => {
-    const { data } = await workers[direction].recognize(new Blob([imageFile]));
+  return async (imageFile, direction, mode) => {
+    const options = { rotateAuto: false, tessedit_pageseg_mode: mode };
+    const { data } = await workers[direction].recognize(new Blob([imageFile]), options);
     return { text: data.text.trim(), confidence: data.confidence / 100 };
   };
 }

@@ -56,16 +56,17 @@ export function sampleBox(source: Raster, box: LineBox, scale: number): Raster {
   return { width, height, values };
 }
 
-/** Encodes `ink` as a black-on-white PGM file with white margins, given in pixels. */
-export function encodeInk(ink: Raster, marginX: number, marginY: number): Uint8Array<ArrayBuffer> {
-  const width = ink.width + 2 * marginX;
-  const height = ink.height + 2 * marginY;
+/** Encodes `ink` as a black-on-white PGM file with a `margin` in pixels, its contrast multiplied by `gain`. */
+export function encodeInk(ink: Raster, margin: number, gain: number): Uint8Array<ArrayBuffer> {
+  const width = ink.width + 2 * margin;
+  const height = ink.height + 2 * margin;
   const header = new TextEncoder().encode(`P5\n${width} ${height}\n255\n`);
   const bytes = new Uint8Array(header.length + width * height).fill(255);
   bytes.set(header);
   ink.values.forEach((value, index) => {
-    const row = Math.floor(index / ink.width) + marginY;
-    bytes[header.length + row * width + (index % ink.width) + marginX] = 255 * (1 - value);
+    const row = Math.floor(index / ink.width) + margin;
+    bytes[header.length + row * width + (index % ink.width) + margin] =
+      255 * clampValue(0.5 - (value - 0.5) * gain, 0, 1);
   });
   return bytes;
 }

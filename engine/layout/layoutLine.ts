@@ -28,8 +28,9 @@ export interface LayoutLine extends Fragment {
 
 const HALF_WIDTH_CHARACTERS = /[ -~\uff61-\uff9f]/g;
 const HALF_WIDTH_ADVANCE = 0.55;
-/** Recognizers pad their boxes, so a character fills between this fraction and all of a line's thickness. */
+/** The character size as a fraction of the line's thickness: some recognizers pad a box, others fit the ink. */
 const MIN_FILL_RATIO = 0.6;
+const MAX_FILL_RATIO = 1.15;
 const TYPICAL_FILL_RATIO = 0.85;
 
 /** Returns the length of `text` in full-width characters. */
@@ -44,7 +45,11 @@ function estimateCharacterSize(text: string, length: number, thickness: number):
     return thickness * TYPICAL_FILL_RATIO;
   }
   // The padding adds equally to length and thickness, so it cancels out of their difference.
-  return clampValue((length - thickness) / (advance - 1), thickness * MIN_FILL_RATIO, thickness);
+  return clampValue(
+    (length - thickness) / (advance - 1),
+    thickness * MIN_FILL_RATIO,
+    thickness * MAX_FILL_RATIO,
+  );
 }
 
 export function createLine(
