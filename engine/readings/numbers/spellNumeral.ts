@@ -1,3 +1,4 @@
+import { containsKanji } from '../../text/script';
 import { KANJI_DIGITS, LARGE_UNITS, SMALL_UNITS } from './numeralCharacters';
 import { splitNumeral, toDecimalString } from './scanNumeral';
 
@@ -31,26 +32,22 @@ function spellInteger(digits: string): string {
 }
 
 function spellTerm(term: string, isExact: boolean): string {
-  const isSpokenAsWritten = term.length === 1 ? term > '9' : !isExact && isApproximation(term);
-  if (isSpokenAsWritten) {
+  // Two consecutive kanji digits mean "two or three" (二三日) rather than 23.
+  const isApproximation = !isExact && term.length === 2 && KANJI_DIGITS.includes(term);
+  if (isApproximation || (term.length === 1 && containsKanji(term))) {
     return term;
   }
   const [integer, fraction] = toDecimalString(term).split('.');
   return spellInteger(integer) + (fraction ? `点${spellDigits(fraction)}` : '');
 }
 
-/** Two consecutive kanji digits mean "two or three" (二三日) rather than 23. */
-function isApproximation(term: string): boolean {
-  return term.length === 2 && KANJI_DIGITS.includes(term);
-}
-
 /**
  * Spells a numeral with one kanji per spoken element: 1,200 gives 千二百, and 1.5 gives 一点五. `isExact`
- * rules out approximations, as in a date.
+ * makes a numeral of two consecutive digits positional, as in a date.
  */
 export function spellNumeral(numeral: string, isExact: boolean): string {
   const spelling = splitNumeral(numeral)
-    .map(term => spellTerm(term, isExact))
+    .map(term => spellTerm(term, isExact && term === numeral))
     .join('');
   // 1000 is せん, but 1000万 is いっせんまん.
   return numeral.includes('千') ? spelling : spelling.replace(/(^|[億兆])千(?=[万億兆])/g, '$1一千');
