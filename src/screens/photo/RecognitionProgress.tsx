@@ -10,7 +10,9 @@ import Animated, {
 import { Button } from '../../components/Button';
 import { ProgressLabel } from '../../components/ProgressLabel';
 import { useTheme } from '../../theme/ThemeProvider';
+import { RADII } from '../../theme/tokens';
 import { ButtonBar } from './ButtonBar';
+import { CornerBrackets } from './CornerBrackets';
 import { PhotoPreview } from './PhotoPreview';
 import { useLayoutSize } from './useLayoutSize';
 
@@ -38,8 +40,11 @@ export function RecognitionProgress({ imageUri, onCancel }: RecognitionProgressP
   const isMotionReduced = useReducedMotion();
   return (
     <>
-      <View className="flex-1 overflow-hidden" onLayout={handleLayout}>
-        <PhotoPreview uri={imageUri} />
+      <View className="mx-gutter mb-gutter mt-3 flex-1" onLayout={handleLayout}>
+        <View className="m-2 flex-1">
+          <PhotoPreview uri={imageUri} />
+        </View>
+        <CornerBrackets radius={RADII.button} />
         {size !== null && !isMotionReduced && <ScanLine distance={size.height} />}
       </View>
       <View className="bg-raised">

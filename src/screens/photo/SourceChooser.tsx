@@ -21,7 +21,7 @@ function Introduction(): ReactElement {
     <ScrollView contentContainerClassName="grow" alwaysBounceVertical={false}>
       <Column className="grow gap-2 px-gutter pb-4 pt-2">
         <Typography role="heading" variant="headline">
-          {'Read what’s in\nfront of you'}
+          {"Read what's in\nfront of you"}
         </Typography>
         <Typography variant="detail" color="muted">
           Horizontal or vertical text. The photo stays on this phone.
@@ -46,7 +46,7 @@ export function SourceChooser({ failure, onPick }: SourceChooserProps): ReactEle
   const isCameraBlocked = failure === 'cameraDenied' || failure === 'cameraUnavailable';
 
   function openSettings(): void {
-    system.openAppSettings().catch(() => showToast({ message: 'Couldn’t open system settings' }));
+    system.openAppSettings().catch(() => showToast({ message: "Couldn't open system settings" }));
   }
 
   return (

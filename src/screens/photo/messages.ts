@@ -20,22 +20,22 @@ export const PROBLEM_MESSAGES: Record<Problem, { icon: LucideIcon; title: string
   },
   cameraFailed: {
     icon: CameraOff,
-    title: 'Couldn’t open the camera',
+    title: "Couldn't open the camera",
     message: 'Try again, or choose a photo from your library.',
   },
   libraryFailed: {
     icon: ImageOff,
-    title: 'Couldn’t get the photo',
+    title: "Couldn't get the photo",
     message: 'Try again, or choose another one. A photo kept in the cloud needs a connection.',
   },
   unreadableImage: {
     icon: ImageOff,
-    title: 'Couldn’t open this photo',
-    message: 'The file is damaged or isn’t a picture. Try another photo.',
+    title: "Couldn't open this photo",
+    message: "The file is damaged or isn't a picture. Try another photo.",
   },
   recognizerFailed: {
     icon: CircleAlert,
-    title: 'Couldn’t read the text',
+    title: "Couldn't read the text",
     message: 'Text recognition stopped before it finished. Try again, or retake the photo.',
   },
   noText: {

@@ -130,7 +130,7 @@ export function createCaptureStore(services: CaptureServices): CaptureStore {
     registerImage(operation, uri);
     if (operation === activeOperation) {
       updateState({ source });
-      await startRecognition({ kind: 'open', uri }, uri);
+      startRecognition({ kind: 'open', uri }, uri);
     }
   }
 

@@ -20,7 +20,7 @@ export function CropEditor({ crop, onApply }: CropEditorProps): ReactElement {
   const region = useSharedValue(crop.region);
   return (
     <>
-      <View className="flex-1" onLayout={handleLayout}>
+      <View className="flex-1" onLayout={handleLayout} testID="crop-editor">
         {size !== null && <CropFrame image={crop.fullImage} region={region} view={size} />}
       </View>
       <Typography variant="detail" color="muted" className="px-gutter text-center">

@@ -20,7 +20,7 @@ function SelectionHint({ blocks, onCrop }: SelectionHintProps): ReactElement | n
       <Column className="items-start px-gutter">
         <InlineMessage
           className="self-stretch"
-          message="This phone can’t outline this text on the photo. Tick the lines you want, or crop to one part."
+          message="This phone can't outline this text on the photo. Tick the lines you want, or crop to one part."
         />
         <TextButton label="Crop the photo" icon={Crop} onPress={onCrop} />
       </Column>

@@ -38,7 +38,11 @@ export function PhotoReview({ review, dispatch, onRetake, onRead }: PhotoReviewP
   );
 
   return (
-    <View className={`flex-1 ${layout?.isSideBySide ? 'flex-row' : ''}`} onLayout={handleLayout}>
+    <View
+      className={`flex-1 ${layout?.isSideBySide ? 'flex-row' : ''}`}
+      onLayout={handleLayout}
+      testID="photo-review"
+    >
       {layout?.photoView && (
         <AnnotatedPhoto
           photo={photo}
