@@ -4,21 +4,14 @@ import { createLazyQuery } from '../../engine/dictionary/createLazyQuery';
 import type { Dictionary, SqlQuery } from '../../engine/dictionary/types';
 import dictionaryUrl from '../../generated/assets/dictionary.sqlite?url';
 import { createSqlJsQuery } from '../../tools/dictionary/createSqlJsQuery';
-
-async function fetchBytes(url: string): Promise<ArrayBuffer> {
-  const response = await fetch(url);
-  if (!response.ok) {
-    throw new Error(`Request for ${url} failed with status ${response.status}`);
-  }
-  return response.arrayBuffer();
-}
+import { fetchBuffer } from './fetchBuffer';
 
 async function openDatabase(): Promise<SqlQuery> {
   // sql.js caches a failed initialization, so it starts only once its binary has arrived.
   const [{ default: initSqlJs }, wasmBinary, bytes] = await Promise.all([
     import('sql.js'),
-    fetchBytes(wasmUrl),
-    fetchBytes(dictionaryUrl),
+    fetchBuffer(wasmUrl),
+    fetchBuffer(dictionaryUrl),
   ]);
   const { Database } = await initSqlJs({ wasmBinary });
   return createSqlJsQuery(new Database(new Uint8Array(bytes)));

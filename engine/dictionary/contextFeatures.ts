@@ -1,48 +1,67 @@
 import { containsKanji } from '../text/script';
-import { isContentWord } from './neighbours';
-import type { WordQuery } from './types';
+import { isCaseParticle, isContentWord } from './neighbours';
+import type { Neighbour, Neighbours, WordQuery } from './types';
 
-const NEAR_WORD_COUNT = 6;
 const OBJECT_DISTANCE = 4;
-const CASE_PARTICLES = /^[をがにはもでへ]$/;
-const NO_WORD = 'none';
+const PRICE_PATTERN = /[\d〇一二三四五六七八九十百千万]円$|^¥|^\d[\d,]+0$/;
+const NEGATIVE_PATTERN = /な[いかくけ]|ません|ず$/;
+const PASSIVE_PATTERN = /[かがさたなばまらわ]れ/;
 
-/** Returns the names of the context features that hold for `query`. Sense weights are keyed by them. */
-export function listContextFeatures({
-  normalizedSurface,
-  pos,
-  neighbours: { before, after },
-}: WordQuery): string[] {
-  const predicate = after.find(word => word.pos === 'verb' || word.pos === 'iAdjective');
-  // The nearest noun with a case particle, so that an adverb in between does not hide it.
-  const object = before
-    .slice(1, OBJECT_DISTANCE)
-    .find((_, index) => CASE_PARTICLES.test(before[index].lemma));
-  const nearWords = [...before.slice(0, NEAR_WORD_COUNT), ...after.slice(0, NEAR_WORD_COUNT)].filter(
-    isContentWord,
+/** A price in a line without case particles or a copula marks a menu item. */
+function isMenuLine({ before, after }: Neighbours): boolean {
+  const words = [...before, ...after];
+  return (
+    words.some(word => PRICE_PATTERN.test(word.lemma)) &&
+    !words.some(word => word.pos === 'auxiliary' || isCaseParticle(word))
   );
+}
+
+function getLastCharacter(word: Neighbour | undefined): string | undefined {
+  return word && [...word.normalizedSurface].pop();
+}
+
+/** Returns the nearest word that a case particle marks, so that an adverb in between does not hide it. */
+function findObject(before: readonly Neighbour[]): Neighbour | undefined {
+  return before.slice(1, OBJECT_DISTANCE).find((_, index) => isCaseParticle(before[index]));
+}
+
+/** Returns the names of the context features that hold for a query. Weights are keyed by them. */
+export function listContextFeatures({ normalizedSurface, pos, neighbours }: WordQuery): string[] {
+  const { before, after } = neighbours;
+  const predicate = after.find(word => word.pos === 'verb' || word.pos === 'iAdjective');
+  const flags = {
+    bias: true,
+    kanji: containsKanji(normalizedSurface),
+    kana: !containsKanji(normalizedSurface),
+    menu: isMenuLine(neighbours),
+    ongoing: /[てで]い/.test(normalizedSurface),
+    negated: NEGATIVE_PATTERN.test(predicate?.normalizedSurface ?? ''),
+    passive:
+      predicate !== undefined &&
+      PASSIVE_PATTERN.test(predicate.normalizedSurface) &&
+      !PASSIVE_PATTERN.test(predicate.lemma),
+  };
+  const values = {
+    pos,
+    form: normalizedSurface,
+    '-1': before[0]?.lemma,
+    '-2': before[1]?.lemma,
+    '+1': after[0]?.lemma,
+    '+2': after[1]?.lemma,
+    '-1pos': before[0]?.pos,
+    '-2pos': before[1]?.pos,
+    '+1pos': after[0]?.pos,
+    '+2pos': after[1]?.pos,
+    '-1end': getLastCharacter(before[0]),
+    predicateEnd: getLastCharacter(predicate),
+    predicate: predicate?.lemma,
+    object: findObject(before)?.lemma,
+  };
+  const nearWords = [...before, ...after].filter(isContentWord);
   return [
-    ...new Set([
-      'bias',
-      containsKanji(normalizedSurface) ? 'kanji' : 'kana',
-      `pos:${pos}`,
-      `form:${normalizedSurface}`,
-      `-1:${before[0]?.lemma ?? NO_WORD}`,
-      `-2:${before[1]?.lemma ?? NO_WORD}`,
-      `+1:${after[0]?.lemma ?? NO_WORD}`,
-      `+2:${after[1]?.lemma ?? NO_WORD}`,
-      `-1pos:${before[0]?.pos ?? NO_WORD}`,
-      `-2pos:${before[1]?.pos ?? NO_WORD}`,
-      `+1pos:${after[0]?.pos ?? NO_WORD}`,
-      `-1end:${[...(before[0]?.normalizedSurface ?? '')].pop() ?? NO_WORD}`,
-      `predicate:${predicate?.lemma ?? NO_WORD}`,
-      `object:${object?.lemma ?? NO_WORD}`,
-      ...(/な[いかくけ]|ません|ず/.test(predicate?.normalizedSurface ?? '') ? ['negated'] : []),
-      ...(/[かがさたなばまらわ]れ/.test(predicate?.normalizedSurface.slice(predicate.lemma.length - 2) ?? '')
-        ? ['passive']
-        : []),
-      ...nearWords.map(word => `near:${word.lemma}`),
-    ]),
+    ...Object.entries(flags).flatMap(([name, holds]) => (holds ? [name] : [])),
+    ...Object.entries(values).map(([name, value = 'none']) => `${name}:${value}`),
+    ...new Set(nearWords.map(word => `near:${word.lemma}`)),
   ];
 }
 

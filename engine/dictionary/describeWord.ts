@@ -1,9 +1,9 @@
 import type { Token } from '../token';
+import { createWordQuery } from './createWordQuery';
 import { findKanji } from './database';
 import { findParts } from './findParts';
 import { findPhrases } from './findPhrases';
 import { lookUpWord } from './lookUpWord';
-import { findNeighbours } from './neighbours';
 import { splitQuantity } from './quantity';
 import type { DictEntry, SqlQuery, WordDetails, WordQuery } from './types';
 
@@ -29,14 +29,8 @@ export async function describeWord(
   tokens: readonly Token[],
   index: number,
 ): Promise<WordDetails> {
-  const { start, end, lemma, lemmaReading, normalizedSurface, pos } = tokens[index];
-  const query: WordQuery = {
-    lemma,
-    lemmaReading,
-    normalizedSurface,
-    pos,
-    neighbours: findNeighbours(tokens, index, index),
-  };
+  const { start, end, lemma, normalizedSurface, pos } = tokens[index];
+  const query = createWordQuery(tokens, index);
   const [{ entries, conjugation }, phrases, kanji] = await Promise.all([
     lookUpWord(sql, query),
     findPhrases(sql, tokens, index),
@@ -44,7 +38,7 @@ export async function describeWord(
   ]);
   const [entry] = entries;
   const isName = pos === 'properNoun' && !definesName(entry);
-  const isFunctionWord = pos === 'particle' || pos === 'auxiliary';
+  const isFunctionWord = query.pos === 'particle' || query.pos === 'auxiliary';
   return {
     token: { ...tokens[index], senseId: entry && !isName ? entry.senses[0].id : null },
     match: entry ? { start, end, query, entry } : null,

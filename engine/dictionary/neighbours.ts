@@ -12,6 +12,14 @@ const CONTENT_POS: readonly PartOfSpeech[] = [
   'adverb',
 ];
 
+export function isWord({ pos }: Neighbour): boolean {
+  return pos !== 'symbol' && pos !== 'whitespace';
+}
+
+export function isCaseParticle({ lemma }: Neighbour): boolean {
+  return /^[をがにはもでへ]$/.test(lemma);
+}
+
 export function isContentWord(word: Neighbour): boolean {
   return CONTENT_POS.includes(word.pos);
 }

@@ -50,7 +50,7 @@ export function isUsuallyKana({ form, senses }: RankedEntry): boolean {
   );
 }
 
-function scoreEntry(entry: RankedEntry, { query, features, glossWords }: RankingContext): number {
+function scoreEntry(entry: RankedEntry, { features, glossWords }: RankingContext): number {
   const { record, variant, form, conjugation, senses } = entry;
   const isUsualSpelling = isUsuallyKana(entry) && form.reading === variant.lemma;
   const homophoneScore =
@@ -60,7 +60,7 @@ function scoreEntry(entry: RankedEntry, { query, features, glossWords }: Ranking
     variant.penalty +
     POS_WEIGHT *
       computePosAgreement(
-        query.pos,
+        variant.pos,
         record.senses.flatMap(sense => sense.pos),
       ) +
     (containsKanji(variant.lemma) ? 0 : homophoneScore) +
@@ -103,7 +103,7 @@ export async function rankEntries(sql: SqlQuery, query: WordQuery): Promise<Rank
         variant,
         form: sortByScore(record.forms, form => scoreForm(form, variant))[0],
         conjugation: parseConjugation(variant.surface, variant.lemma, wordClasses),
-        senses: rankSenses(record.senses, context),
+        senses: rankSenses(record.senses, { ...context, query: { ...query, pos: variant.pos } }),
       };
     }),
   );

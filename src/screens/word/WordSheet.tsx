@@ -42,6 +42,7 @@ export function WordSheet({
       label="Word"
       hasScrim={false}
       maxHeightRatio={MAX_HEIGHT_RATIO}
+      scrollResetKey={token?.index}
       onClose={onClose}
       onHeightChange={onHeightChange}
     >

@@ -1,5 +1,5 @@
 import { mergeEntries } from '../../dictionary/build/mergeEntries';
-import { applySenseData } from '../../dictionary/build/senseData';
+import { applyCues, applyLearnedWeights } from '../../dictionary/build/senseData';
 import { writeDatabase } from '../../dictionary/build/writeDatabase';
 import { readEdictEntries } from '../../edrdg/edict';
 import { KANJIDIC_PATH, readKanjiEntries } from '../../edrdg/kanjidic';
@@ -22,9 +22,8 @@ buildIfStale({
   ],
   build: () => {
     const records = mergeEntries(readEdictEntries());
-    for (const [spelling, reading, glossKey] of applySenseData(records)) {
-      console.error(`data/senses: EDICT has no sense "${glossKey}" for ${spelling} [${reading}]; row ignored`);
-    }
+    applyCues(records);
+    applyLearnedWeights(records);
     return writeDatabase(records, readKanjiEntries());
   },
 });

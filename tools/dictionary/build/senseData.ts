@@ -7,6 +7,19 @@ import { computeGlossSimilarity, SAME_SENSE_SIMILARITY } from './glossSimilarity
 
 export const SENSES_DIRECTORY = join(DATA_DIRECTORY, 'senses');
 
+const MENU_WEIGHTS = 'menu=6';
+/** EDICT tags only some foods as such. */
+const FOOD_GLOSS_PATTERN =
+  /\b(fish|mackerel|tuna|salmon|bream|eel|squid|octopus|shrimp|crab|oyster|clam|roe|amberjack|yellowtail|urchin|meat|beef|pork|chicken|tofu|soba|udon|noodles|sushi|soup|sauce|broth|fried|grilled|cake|beer|tea|alcohol|vegetable|eggplant|mushroom)\b/;
+
+function isFoodSense({ pos, tags, glosses }: SenseRecord): boolean {
+  return (
+    pos.includes('n') &&
+    !tags.includes('arch') &&
+    (tags.includes('food') || glosses.some(gloss => FOOD_GLOSS_PATTERN.test(gloss)))
+  );
+}
+
 export function readSenseTable(fileName: string): string[][] {
   return readFileSync(join(SENSES_DIRECTORY, fileName), 'utf8')
     .split(/\r?\n/)
@@ -38,37 +51,49 @@ function addWeights(weights: Map<string, number>, encodedWeights: string): void 
   }
 }
 
-/** Adds the tables in data/senses to `records`, and returns the rows that match no entry. */
-export function applySenseData(records: readonly EntryRecord[]): string[][] {
-  const formsByWord = groupBy(
-    records.flatMap(record => record.forms.map(form => ({ record, form }))),
-    ({ form }) => `${form.spelling} ${form.reading}`,
-  );
-  const unmatchedRows: string[][] = [];
-
-  function applyTable(
-    fileName: string,
-    apply: (record: EntryRecord, sense: SenseRecord, encodedWeights: string) => void,
-  ): void {
-    for (const row of readSenseTable(fileName)) {
-      const [spelling, reading, glossKey, encodedWeights] = row;
-      const matches = (formsByWord.get(`${spelling} ${reading}`) ?? []).flatMap(({ record }) => {
-        const sense = findSense(record.senses, glossKey);
-        return sense ? [{ record, sense }] : [];
-      });
-      matches.forEach(({ record, sense }) => apply(record, sense, encodedWeights));
-      if (matches.length === 0) {
-        unmatchedRows.push(row);
+/** Calls `apply` for each sense that a row of `fileName` names, and reports the rows that name none. */
+function applyTable(
+  records: readonly EntryRecord[],
+  fileName: string,
+  apply: (record: EntryRecord, sense: SenseRecord, encodedWeights: string) => void,
+): void {
+  const unmatchedRows = new Set(readSenseTable(fileName));
+  const rowsBySpelling = groupBy(unmatchedRows, ([spelling]) => spelling);
+  for (const record of records) {
+    for (const form of record.forms) {
+      for (const row of rowsBySpelling.get(form.spelling) ?? []) {
+        const [, reading, glossKey, encodedWeights] = row;
+        const sense = reading === form.reading ? findSense(record.senses, glossKey) : undefined;
+        if (sense) {
+          apply(record, sense, encodedWeights);
+          unmatchedRows.delete(row);
+        }
       }
     }
   }
+  for (const [spelling, reading, glossKey] of unmatchedRows) {
+    console.error(`${fileName}: EDICT has no sense "${glossKey}" for ${spelling} [${reading}]; row ignored`);
+  }
+}
 
-  applyTable('weights.tsv', (_, sense, weights) => addWeights(sense.weights, weights));
-  applyTable('kana-weights.tsv', (record, _, weights) => addWeights(record.kanaWeights, weights));
-  applyTable('cues.tsv', (record, sense, weights) => {
-    addWeights(sense.weights, weights);
-    // A typical neighbour also tells the entry from its homophones; a grammatical cue does not.
-    addWeights(record.kanaWeights, weights.match(/(near|object):\S+/g)?.join(' ') ?? '');
+export function applyCues(records: readonly EntryRecord[]): void {
+  for (const record of records) {
+    const foodSense = record.senses.find(isFoodSense);
+    if (foodSense) {
+      addWeights(foodSense.weights, MENU_WEIGHTS);
+      addWeights(record.kanaWeights, MENU_WEIGHTS);
+    }
+  }
+  applyTable(records, 'cues.tsv', (record, sense, encodedWeights) => {
+    // A typical neighbour also tells the entry from its homophones, and `kana` does nothing else.
+    addWeights(record.kanaWeights, encodedWeights.match(/(near:|object:|menu=|kana=)\S+/g)?.join(' ') ?? '');
+    addWeights(sense.weights, encodedWeights.replace(/kana=\S+/, ''));
   });
-  return unmatchedRows;
+}
+
+export function applyLearnedWeights(records: readonly EntryRecord[]): void {
+  applyTable(records, 'weights.tsv', (_, sense, encodedWeights) => addWeights(sense.weights, encodedWeights));
+  applyTable(records, 'kana-weights.tsv', (record, _, encodedWeights) =>
+    addWeights(record.kanaWeights, encodedWeights),
+  );
 }
