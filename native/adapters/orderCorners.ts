@@ -1,7 +1,5 @@
 import type { Point, Quad } from '../../engine/layout/types';
-import type { PixelPoint } from '../module/specs/SystemRecognizer.nitro';
-
-const CORNER_COUNT = 4;
+import type { LineCorners, PixelPoint } from '../module/specs/SystemRecognizer.nitro';
 
 function sortClockwise(corners: PixelPoint[]): Point[] {
   const centerX = corners.reduce((sum, { x }) => sum + x, 0) / corners.length;
@@ -11,16 +9,10 @@ function sortClockwise(corners: PixelPoint[]): Point[] {
   return [...corners].sort((first, second) => getAngle(first) - getAngle(second)).map(({ x, y }) => [x, y]);
 }
 
-/**
- * Orders `corners` clockwise from the visual top left. Recognizers start at the text's own top
- * left, which for a vertical line is the visual top right. Returns null unless there are four.
- */
-export function orderCorners(corners: PixelPoint[]): Quad | null {
-  if (corners.length !== CORNER_COUNT) {
-    return null;
-  }
-  const clockwise = sortClockwise(corners);
-  const getCorner = (index: number): Point => clockwise[index % CORNER_COUNT];
+/** Orders the corners clockwise from the visual top left. */
+export function orderCorners({ topLeft, topRight, bottomRight, bottomLeft }: LineCorners): Quad {
+  const clockwise = sortClockwise([topLeft, topRight, bottomRight, bottomLeft]);
+  const getCorner = (index: number): Point => clockwise[index % clockwise.length];
   // The top edge is the one whose direction is nearest to the positive x axis.
   const edgeAngles = clockwise.map(([x, y], index) => {
     const [nextX, nextY] = getCorner(index + 1);

@@ -14,7 +14,7 @@ function countJapaneseCharacters(lines: RecognizedLine[]): number {
 }
 
 function convertDetectedLine({ text, corners, confidence }: DetectedLine): RecognizedLine {
-  return { text, quad: orderCorners(corners), confidence };
+  return { text, quad: corners === undefined ? null : orderCorners(corners), confidence };
 }
 
 /** Live Text reports neither geometry nor confidence. */

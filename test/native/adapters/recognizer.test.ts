@@ -2,18 +2,18 @@ import { createRecognizer } from '../../../native/adapters/recognizer';
 import { CORRUPT_URI, createTemporaryImages } from './temporaryImages';
 
 const PHOTO_URI = 'file:///photos/menu.jpg';
-const CORNERS_FROM_TOP_RIGHT = [
-  { x: 30, y: 0 },
-  { x: 30, y: 90 },
-  { x: 10, y: 90 },
-  { x: 10, y: 0 },
-];
+const VERTICAL_LINE_CORNERS = {
+  topLeft: { x: 30, y: 0 },
+  topRight: { x: 30, y: 90 },
+  bottomRight: { x: 10, y: 90 },
+  bottomLeft: { x: 10, y: 0 },
+};
 
 function createFixture(lineTexts: string[], transcript = '') {
   const systemRecognizer = {
     supportsVerticalText: true,
     detectLines: jest.fn(async () =>
-      lineTexts.map(text => ({ text, corners: CORNERS_FROM_TOP_RIGHT, confidence: 0.5 })),
+      lineTexts.map(text => ({ text, corners: VERTICAL_LINE_CORNERS, confidence: 0.5 })),
     ),
     readTranscript: jest.fn(async () => transcript),
   };
@@ -46,6 +46,12 @@ test("a vertical line's quad starts at the visual top left", async () => {
       ],
     },
   ]);
+});
+
+test('a line without corners has no quad', async () => {
+  const { recognizer, systemRecognizer } = createFixture([]);
+  systemRecognizer.detectLines.mockResolvedValue([{ text: '冷奴', confidence: 0.5 }]);
+  expect((await recognizer.read(PHOTO_URI)).lines).toEqual([{ text: '冷奴', confidence: 0.5, quad: null }]);
 });
 
 test('a transcript with much more Japanese replaces the detected lines, in its own order', async () => {

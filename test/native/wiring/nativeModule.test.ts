@@ -32,6 +32,12 @@ test('the committed bindings equal the output of `npm run generate:bindings`', (
   }
 });
 
+test('no struct has an array field, which Xcode 26 cannot compile', () => {
+  const structHeaders = listFiles(join(BINDINGS_DIRECTORY, 'shared'), /(?<!Spec)\.hpp$/);
+  expect(structHeaders.map(path => basename(path))).toContain('DetectedLine.hpp');
+  expect(structHeaders.filter(path => readText(path).includes('std::vector'))).toEqual([]);
+});
+
 test('the app creates exactly the hybrid objects that the module registers', () => {
   const createdNames = findCaptures(SERVICES_PATH, /createHybridObject<\w+>\('(\w+)'\)/g);
   expect(createdNames.sort()).toEqual(Object.keys(autolinking).sort());
