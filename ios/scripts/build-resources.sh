@@ -1,6 +1,6 @@
 #!/bin/bash
 # Builds the lexicon, the dictionary and the Safari extension's web resources.
-set -euo pipefail
+set -eo pipefail
 
 source "$SRCROOT/.xcode.env"
 if [[ -f "$SRCROOT/.xcode.env.local" ]]; then
