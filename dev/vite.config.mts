@@ -1,12 +1,23 @@
 import { fileURLToPath } from 'node:url';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 import { createOcrPlugin } from './ocr/vitePlugin.mts';
 import { createWorkletsPlugin } from './workletsPlugin.mts';
 
+/** vite-plugin-rnw defines `global` as `window`, which does not exist in the OCR worker. */
+const workerGlobalPlugin: Plugin = {
+  name: 'worker-global',
+  config: () => ({ define: { global: 'globalThis' } }),
+};
+
 export default defineConfig({
   root: fileURLToPath(new URL('.', import.meta.url)),
-  plugins: [createWorkletsPlugin(), rnw({ jsxImportSource: 'nativewind' }), createOcrPlugin()],
+  plugins: [
+    createWorkletsPlugin(),
+    rnw({ jsxImportSource: 'nativewind' }),
+    workerGlobalPlugin,
+    createOcrPlugin(),
+  ],
   optimizeDeps: { rolldownOptions: { plugins: [createWorkletsPlugin()] } },
   server: { host: '127.0.0.1' },
   preview: { host: '127.0.0.1' },

@@ -8,10 +8,10 @@ export interface PreviewServer {
 }
 
 /** Vite runs in a child process, because it is ESM-only and needs its own NODE_ENV. */
-export function startPreview(): Promise<PreviewServer> {
+export function startPreview(mode: 'production' | 'development'): Promise<PreviewServer> {
   const child = fork(join(__dirname, 'serve.mts'), {
     cwd: PROJECT_ROOT,
-    env: { ...process.env, NODE_ENV: 'production' },
+    env: { ...process.env, NODE_ENV: mode },
     execArgv: ['--import', 'tsx'],
   });
   return new Promise((resolve, reject) => {

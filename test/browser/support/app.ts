@@ -21,6 +21,7 @@ afterEach(async () => {
 afterAll(() => browser.close());
 
 interface AppOptions extends BrowserContextOptions {
+  previewUrl?: string;
   switches?: Partial<Switches>;
   /** Initial contents of localStorage. */
   storedValues?: Iterable<[string, string]>;
@@ -55,12 +56,13 @@ export function findText(page: Page, text: string | RegExp) {
 
 /** Opens Home in a new browser context. An uncaught page error fails the test. */
 export async function openApp({
+  previewUrl = process.env.PREVIEW_URL,
   switches = {},
   storedValues = [],
   preparePage,
   ...contextOptions
 }: AppOptions = {}) {
-  const url = new URL(process.env.PREVIEW_URL);
+  const url = new URL(previewUrl);
   const localStorage = Array.from(storedValues, ([name, value]) => ({ name, value }));
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
