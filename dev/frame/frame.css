@@ -31,10 +31,15 @@ body {
   flex: 1;
   overflow: clip;
 }
-/* Phones draw no focus ring around a text field and overlay their scroll bars. */
+/* Phones draw no focus ring around a text field. */
 .phone :is(textarea, input) {
   outline: none;
 }
+/* A phone's multiline field grows with its text. */
+.phone textarea {
+  field-sizing: content;
+}
+/* Phones overlay their scroll bars. */
 .phone * {
   scrollbar-width: none;
 }

@@ -29,6 +29,8 @@ function GlyphRun({ text, left, top, width, fontSize, color, testID }: GlyphRunP
   return (
     <Text
       allowFontScaling={false}
+      // Skips NativeWind's wrapper component, of which a screen would mount hundreds.
+      cssInterop={false}
       numberOfLines={1}
       ellipsizeMode="clip"
       style={[styles.run, frame, { fontSize, color }]}

@@ -1,2 +1,2 @@
-// Metro compiles global.css through NativeWind; under Jest, class names stay unresolved.
+// Metro compiles global.css through NativeWind. Tests that need styles register them themselves.
 module.exports = { process: () => ({ code: '' }) };
