@@ -1,76 +1,29 @@
 import type { TextScorer } from '../analyzer/types';
 import { assignDirections } from './directions';
-import { createInterval, enclosePoints, measureQuad } from './geometry';
+import { createFragments, hasGeometry, type LocatedLine } from './fragments';
+import { enclosePoints, measureQuad } from './geometry';
 import { findIncidentalSections } from './incidentalText';
-import type { Fragment, LayoutLine } from './layoutLine';
+import { createLine, type LayoutLine } from './layoutLine';
 import { joinTexts, normalizeLineText } from './lineText';
 import { correctLookAlikes } from './lookAlikes';
-import { continuesProse, divideIntoSections, type Section } from './paragraphs';
+import { correctMisreadMarks } from './misreadMarks';
+import { collectParagraphs, type Paragraph } from './paragraphs';
 import { removePrintedFurigana } from './printedFurigana';
 import { orderSections } from './readingOrder';
 import { rectifyQuads } from './rectification';
 import { groupIntoRegions } from './regions';
 import { attachRowValues } from './rowValues';
+import { divideIntoSections, type Section } from './sections';
 import { mergeSplitLines } from './splitLines';
 import { computeMedianBy } from './statistics';
 import type { Quad, RecognizedLine, RecognizedPage, TextBlock } from './types';
 
-type LocatedLine = RecognizedLine & { quad: Quad };
-
-/** A paragraph's lines, grouped by the column or tier that they are in. */
-type ParagraphParts = LayoutLine[][];
-
-function hasGeometry(line: RecognizedLine): line is LocatedLine {
-  if (line.quad === null) {
-    return false;
-  }
-  const { width, height } = measureQuad(line.quad);
-  return width * height > 0 && Number.isFinite(width * height);
-}
-
-function createFragments(lines: readonly LocatedLine[]): Fragment[] {
-  // A canonical order makes every later tie-break independent of the recognizer's order.
-  const sortedLines = [...lines].sort(
-    (first, second) => first.quad[0][1] - second.quad[0][1] || first.quad[0][0] - second.quad[0][0],
+function findSections(locatedLines: readonly LocatedLine[], scoreText: TextScorer): Section[] {
+  const lines = assignDirections(createFragments(locatedLines)).map(line =>
+    createLine({ ...line, text: correctMisreadMarks(line.text, line.direction) }, line.direction),
   );
-  return rectifyQuads(sortedLines.map(line => line.quad)).map((rectifiedQuad, index) => {
-    const { text, confidence, quad } = sortedLines[index];
-    const { center, width, height } = measureQuad(rectifiedQuad);
-    const box = { x: createInterval(center[0], width), y: createInterval(center[1], height) };
-    return { text, confidence, box, imageQuads: [quad] };
-  });
-}
-
-function findSections(locatedLines: readonly LocatedLine[]): Section[] {
-  const lines = removePrintedFurigana(assignDirections(createFragments(locatedLines)));
-  const rows = attachRowValues(mergeSplitLines(lines));
-  return groupIntoRegions(rows).flatMap(divideIntoSections);
-}
-
-function continuesSection(previous: Section, next: Section): boolean {
-  const lastRow = previous.paragraphs.flat()[previous.rows.length - 1];
-  const firstRow = next.paragraphs[0][0];
-  return (
-    previous.isProse &&
-    previous.direction === next.direction &&
-    Math.abs(Math.log(previous.characterSize / next.characterSize)) < 0.25 &&
-    (firstRow.cross.start < lastRow.cross.end || (next.isProse && !/[。」]$/.test(lastRow.text))) &&
-    continuesProse(lastRow, firstRow)
-  );
-}
-
-function collectParagraphs(sections: readonly Section[]): ParagraphParts[] {
-  const paragraphs: ParagraphParts[] = [];
-  sections.forEach((section, sectionIndex) => {
-    section.paragraphs.forEach((lines, paragraphIndex) => {
-      if (paragraphIndex === 0 && sectionIndex > 0 && continuesSection(sections[sectionIndex - 1], section)) {
-        paragraphs[paragraphs.length - 1].push(lines);
-      } else {
-        paragraphs.push([lines]);
-      }
-    });
-  });
-  return paragraphs;
+  const rows = attachRowValues(mergeSplitLines(removePrintedFurigana(lines)));
+  return groupIntoRegions(rows).flatMap(region => divideIntoSections(region, scoreText));
 }
 
 function computeOutline(lines: readonly LayoutLine[]): Quad {
@@ -83,16 +36,17 @@ function computeOutline(lines: readonly LayoutLine[]): Quad {
   return enclosePoints(quads.flat(), tilt);
 }
 
-function createBlock(parts: ParagraphParts, isSelectedByDefault: boolean): TextBlock {
-  const lines = parts.flat();
+function createBlock(paragraph: Paragraph, isSelectedByDefault: boolean): TextBlock {
+  const lines = paragraph.flat();
   return {
     text: joinTexts(lines.map(line => line.text)),
-    outlines: parts.map(computeOutline),
+    outlines: paragraph.map(computeOutline),
     direction: lines[0].direction,
     isSelectedByDefault,
   };
 }
 
+/** Recognizers omit geometry only for vertical text. */
 function createUnlocatedBlock({ text }: RecognizedLine): TextBlock {
   return { text, outlines: [], direction: 'vertical', isSelectedByDefault: true };
 }
@@ -105,15 +59,17 @@ export function buildTextBlocks(page: RecognizedPage, scoreText: TextScorer): Te
   const lines = page.lines
     .map(line => ({ ...line, text: normalizeLineText(line.text) }))
     .filter(line => line.text !== '');
-  const sections = findSections(lines.filter(hasGeometry));
+  const sections = findSections(lines.filter(hasGeometry), scoreText);
   const incidentalSections = findIncidentalSections(sections);
-  const mainSections = sections.filter(section => !incidentalSections.has(section));
-  const blocks = [
-    ...collectParagraphs(orderSections(mainSections)).map(parts => createBlock(parts, true)),
-    ...lines.filter(line => !hasGeometry(line)).map(createUnlocatedBlock),
-    ...collectParagraphs(orderSections(Array.from(incidentalSections))).map(parts =>
-      createBlock(parts, false),
-    ),
-  ];
+  const createBlocks = (isSelectedByDefault: boolean): TextBlock[] => {
+    const orderedSections = orderSections(
+      sections.filter(section => incidentalSections.has(section) !== isSelectedByDefault),
+    );
+    return collectParagraphs(orderedSections, scoreText).map(paragraph =>
+      createBlock(paragraph, isSelectedByDefault),
+    );
+  };
+  const unlocatedBlocks = lines.filter(line => !hasGeometry(line)).map(createUnlocatedBlock);
+  const blocks = [...createBlocks(true), ...unlocatedBlocks, ...createBlocks(false)];
   return blocks.map(block => ({ ...block, text: correctLookAlikes(block.text, block.direction, scoreText) }));
 }

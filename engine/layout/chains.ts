@@ -27,3 +27,19 @@ export function buildChains<Item>(items: readonly Item[], links: readonly Link<I
       return chain;
     });
 }
+
+/** Splits `items` between every two neighbours for which `areJoined` is false. */
+export function splitSequence<Item>(
+  items: readonly Item[],
+  areJoined: (previous: Item, next: Item) => boolean,
+): Item[][] {
+  const groups: Item[][] = [];
+  items.forEach((item, index) => {
+    if (index > 0 && areJoined(items[index - 1], item)) {
+      groups[groups.length - 1].push(item);
+    } else {
+      groups.push([item]);
+    }
+  });
+  return groups;
+}

@@ -29,6 +29,10 @@ function getGap(first: Fragment, second: Fragment): number {
   return -Math.min(getOverlap(first.box.x, second.box.x), getOverlap(first.box.y, second.box.y));
 }
 
+function mayBeCrossRead({ direction, text }: LayoutLine): boolean {
+  return direction === 'horizontal' && text.length <= MAX_CROSS_READ_LENGTH && !/[0-9A-Za-z]/.test(text);
+}
+
 function splitIntoColumns(line: LayoutLine): LayoutLine[] {
   const characters = Array.from(line.text);
   const columnWidth = getLength(line.box.x) / characters.length;
@@ -41,14 +45,9 @@ function splitIntoColumns(line: LayoutLine): LayoutLine[] {
 /** Recognizers sometimes read across adjacent columns. This hands each such character back to its column. */
 function splitCrossReadLines(lines: readonly LayoutLine[]): LayoutLine[] {
   const searchColumns = createBoxSearch(lines.filter(line => line.direction === 'vertical'));
-  return lines.flatMap(line => {
-    const isCrossRead =
-      line.direction === 'horizontal' &&
-      line.text.length <= MAX_CROSS_READ_LENGTH &&
-      !/[0-9A-Za-z]/.test(line.text) &&
-      searchColumns(line.box).length > 0;
-    return isCrossRead ? splitIntoColumns(line) : [line];
-  });
+  return lines.flatMap(line =>
+    mayBeCrossRead(line) && searchColumns(line.box).length > 0 ? splitIntoColumns(line) : [line],
+  );
 }
 
 /** Takes each fragment's direction from its shape, else from its nearest neighbour, else from the page. */
@@ -65,7 +64,9 @@ export function assignDirections(fragments: readonly Fragment[]): LayoutLine[] {
   }
 
   const pageDirection = getPrevailingDirection(evidentLines);
-  const searchLines = createBoxSearch(evidentLines);
+  const searchLines = createBoxSearch(
+    evidentLines.filter(line => pageDirection === 'horizontal' || !mayBeCrossRead(line)),
+  );
   const inferredLines = ambiguousFragments.map(fragment => {
     const neighbors = searchLines(expandBox(fragment.box, getLength(fragment.box.y)));
     const nearest = findMinimumBy(neighbors, neighbor => getGap(fragment, neighbor));

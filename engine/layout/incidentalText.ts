@@ -1,26 +1,37 @@
-import { expandBox, getBoundingBox, getOverlap } from './geometry';
-import { averageByCharacter, countCharacters, getPrevailingDirection } from './layoutLine';
-import type { Section } from './paragraphs';
-import { computeMedianBy } from './statistics';
 import { KANA, KANJI } from './characterClasses';
+import { expandBox } from './geometry';
+import { averageByCharacter, countCharacters, getPrevailingDirection, measureAdvance } from './layoutLine';
+import type { Section } from './sections';
+import { createBoxSearch } from './spatialIndex';
+import { computeMedianBy } from './statistics';
+import { isChatStatus } from './textCues';
 
 const PAGE_NUMBER =
   /^(?:[pP]\.? ?)?[-‐–—―ー(（]? ?(?:[0-9０-９]{1,4}|[〇一二三四五六七八九]{2,3}) ?[-‐–—―ー)）]?$/;
-const CHAT_STATUS = /^(?:既読 ?[0-9]* ?)?(?:(?:午前|午後)?[0-9]{1,2}:[0-9]{2})?$/;
-const JAPANESE_LETTERS = new RegExp(`[${KANA}${KANJI}]`, 'g');
+const JAPANESE_WORD = new RegExp(`[${KANA}${KANJI}]{2}`);
 
-const MAX_RUNNING_HEAD_SIZE_RATIO = 0.92;
+const MAX_HEADER_SIZE_RATIO = 1.15;
+const MAX_SMALL_PRINT_SIZE_RATIO = 0.9;
 /** In body characters. */
-const MIN_RUNNING_HEAD_DISTANCE = 0.8;
+const MIN_MARGIN_DISTANCE = 0.8;
 /** Recognizers calibrate confidence differently, so it is compared with the page's median. */
-const SHORT_SCRAP_CONFIDENCE_RATIO = 0.5;
-const LONG_SCRAP_CONFIDENCE_RATIO = 0.25;
-const SYMBOL_SCRAP_CONFIDENCE_RATIO = 0.75;
-const MAX_SHORT_SCRAP_LENGTH = 6;
+const MIN_CONFIDENCE_RATIOS = { words: 0.25, fragment: 0.5, speck: 0.75 };
+const MAX_FRAGMENT_LENGTH = 6;
 const MAX_SPECK_SIZE_RATIO = 0.55;
 
 function getText(section: Section): string {
   return section.rows.map(row => row.text).join('');
+}
+
+function classifyContent(section: Section, bodySize: number): keyof typeof MIN_CONFIDENCE_RATIOS {
+  const text = getText(section);
+  if (text.length > MAX_FRAGMENT_LENGTH || section.rows.some(row => row.role !== 'text')) {
+    return 'words';
+  }
+  if (section.characterSize < MAX_SPECK_SIZE_RATIO * bodySize) {
+    return 'speck';
+  }
+  return JAPANESE_WORD.test(text) && !/[0-9A-Za-z]/.test(text) ? 'words' : 'fragment';
 }
 
 function findScraps(sections: readonly Section[], bodySize: number): Section[] {
@@ -31,51 +42,37 @@ function findScraps(sections: readonly Section[], bodySize: number): Section[] {
     row => row.text.length,
   );
   return sections.filter(section => {
-    const text = getText(section);
     const confidence = averageByCharacter(section.rows, row => row.confidence);
-    if (text.length > MAX_SHORT_SCRAP_LENGTH) {
-      return confidence < LONG_SCRAP_CONFIDENCE_RATIO * pageConfidence;
-    }
-    const letterCount = text.match(JAPANESE_LETTERS)?.length ?? 0;
-    const isImplausible = letterCount <= 1 || section.characterSize < MAX_SPECK_SIZE_RATIO * bodySize;
-    return (
-      confidence <
-      (isImplausible ? SYMBOL_SCRAP_CONFIDENCE_RATIO : SHORT_SCRAP_CONFIDENCE_RATIO) * pageConfidence
-    );
+    return confidence < MIN_CONFIDENCE_RATIOS[classifyContent(section, bodySize)] * pageConfidence;
   });
 }
 
-function findPageNumbers(sections: readonly Section[], bodySize: number): Section[] {
-  const isNumber = (section: Section): boolean => PAGE_NUMBER.test(getText(section));
-  const body = sections.filter(section => section.rows.length > 1 && !isNumber(section));
-  if (body.length === 0) {
-    return [];
-  }
-  const bodyBox = getBoundingBox(body);
-  return sections.filter(
-    section =>
-      isNumber(section) &&
-      section.characterSize <= 1.2 * bodySize &&
-      Math.min(getOverlap(section.box.y, bodyBox.y), getOverlap(section.box.x, bodyBox.x)) < 0,
-  );
+/** Returns the one-line sections above, below or beside the stacks of lines that make up the body. */
+function findMarginalSections(sections: readonly Section[], bodySize: number): Section[] {
+  const bodyRows = sections.filter(section => section.rows.length > 1).flatMap(section => section.rows);
+  const searchBody = createBoxSearch(bodyRows);
+  const isMarginal = ({ box }: Section): boolean => {
+    const { x, y } = expandBox(box, MIN_MARGIN_DISTANCE * bodySize);
+    const hasBodyIn = (start: number, end: number): boolean =>
+      searchBody({ x, y: { start, end } }).length > 0;
+    return !hasBodyIn(-Infinity, y.end) || !hasBodyIn(y.start, Infinity);
+  };
+  return bodyRows.length === 0
+    ? []
+    : sections.filter(section => section.rows.length === 1 && isMarginal(section));
 }
 
-function findRunningHeads(sections: readonly Section[], bodySize: number): Section[] {
+function findHeadersAndFooters(sections: readonly Section[], bodySize: number): Section[] {
   const proseRows = sections.filter(section => section.isProse).flatMap(section => section.rows);
-  if (countCharacters(proseRows) * 2 <= countCharacters(sections.flatMap(section => section.rows))) {
-    return [];
-  }
+  const isProsePage =
+    countCharacters(proseRows) * 2 > countCharacters(sections.flatMap(section => section.rows));
   const bodyDirection = getPrevailingDirection(proseRows);
-  const body = sections.filter(section => section.rows.length > 1);
-  const bodyBox = expandBox(getBoundingBox(body), MIN_RUNNING_HEAD_DISTANCE * bodySize);
-  return sections.filter(section => {
-    const maxSizeRatio = section.direction === bodyDirection ? MAX_RUNNING_HEAD_SIZE_RATIO : 1.1;
-    return (
-      section.rows.length === 1 &&
-      !getText(section).includes('。') &&
-      section.characterSize <= maxSizeRatio * bodySize &&
-      Math.min(getOverlap(section.box.y, bodyBox.y), getOverlap(section.box.x, bodyBox.x)) < 0
-    );
+  return findMarginalSections(sections, bodySize).filter(section => {
+    const text = getText(section);
+    const sizeRatio = section.characterSize / bodySize;
+    const isSetApart = section.direction !== bodyDirection || sizeRatio <= MAX_SMALL_PRINT_SIZE_RATIO;
+    const isRunningHead = isProsePage && isSetApart && !text.includes('。');
+    return sizeRatio <= MAX_HEADER_SIZE_RATIO && (isRunningHead || PAGE_NUMBER.test(text));
   });
 }
 
@@ -84,13 +81,15 @@ export function findIncidentalSections(sections: readonly Section[]): Set<Sectio
   const bodySize = computeMedianBy(
     sections,
     section => section.characterSize,
-    section => countCharacters(section.rows),
+    section => measureAdvance(getText(section)) * section.characterSize,
   );
   const incidentalSections = new Set([
     ...findScraps(sections, bodySize),
-    ...findPageNumbers(sections, bodySize),
-    ...findRunningHeads(sections, bodySize),
-    ...sections.filter(section => section.characterSize < bodySize && CHAT_STATUS.test(getText(section))),
+    ...findHeadersAndFooters(sections, bodySize),
+    ...sections.filter(
+      section =>
+        section.characterSize < MAX_SMALL_PRINT_SIZE_RATIO * bodySize && isChatStatus(section.rows[0].text),
+    ),
   ]);
   return incidentalSections.size < sections.length ? incidentalSections : new Set();
 }

@@ -33,10 +33,13 @@ const MIN_FILL_RATIO = 0.6;
 const MAX_FILL_RATIO = 1.15;
 const TYPICAL_FILL_RATIO = 0.85;
 
+function countHalfWidthCharacters(text: string): number {
+  return text.match(HALF_WIDTH_CHARACTERS)?.length ?? 0;
+}
+
 /** Returns the length of `text` in full-width characters. */
 export function measureAdvance(text: string): number {
-  const halfWidthCount = text.match(HALF_WIDTH_CHARACTERS)?.length ?? 0;
-  return text.length - halfWidthCount * (1 - HALF_WIDTH_ADVANCE);
+  return text.length - countHalfWidthCharacters(text) * (1 - HALF_WIDTH_ADVANCE);
 }
 
 function estimateCharacterSize(text: string, length: number, thickness: number): number {
@@ -108,7 +111,12 @@ export function getSizeContrast(first: LayoutLine, second: LayoutLine): number {
   return Math.max(ratio, 1 / ratio);
 }
 
+/** Only Japanese counts, because prices and Latin text are horizontal on vertical pages too. */
 export function getPrevailingDirection(lines: readonly LayoutLine[]): TextDirection {
-  const verticalCount = countCharacters(lines.filter(line => line.direction === 'vertical'));
-  return verticalCount * 2 > countCharacters(lines) ? 'vertical' : 'horizontal';
+  const verticalExcess = sumBy(
+    lines,
+    ({ text, direction }) =>
+      (direction === 'vertical' ? 1 : -1) * (text.length - countHalfWidthCharacters(text)),
+  );
+  return verticalExcess > 0 ? 'vertical' : 'horizontal';
 }

@@ -1,18 +1,24 @@
-import { FULL_WIDTH } from './characterClasses';
+import { FULL_WIDTH, HIRAGANA } from './characterClasses';
 
 const INVISIBLE_CHARACTERS = /[\u200b\u2060\ufeff]/g;
-const FULL_WIDTH_CHARACTER = new RegExp(`[${FULL_WIDTH}]`);
+/** A space before a number or beside a Latin word can be meant, unless the other side is running text. */
+const UNSPACED_PAIR = new RegExp(
+  `[${FULL_WIDTH}0-9][${FULL_WIDTH}]|[${FULL_WIDTH}][!?)]|[、。「」]|[のはがをにでと][0-9]|[A-Za-z][${HIRAGANA}]`,
+);
 const LATIN_WORD_END = /[A-Za-z][,.!?:;]?$/;
 const LATIN_WORD_START = /^[A-Za-z]/;
 
-/** Removes the spaces that recognizers put between Japanese characters, and collapses the others. */
+/** Removes the spaces that recognizers put between Japanese characters, but not a full-width one. */
 export function normalizeLineText(text: string): string {
-  const collapsedText = text.normalize('NFC').replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
-  return collapsedText.replace(/ /g, (space: string, index: number) =>
-    FULL_WIDTH_CHARACTER.test(collapsedText[index - 1]) && FULL_WIDTH_CHARACTER.test(collapsedText[index + 1])
-      ? ''
-      : space,
-  );
+  const collapsedText = text
+    .normalize('NFC')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/[^\S\u3000]+/g, ' ')
+    .trim();
+  return collapsedText.replace(/ /g, (space: string, index: number) => {
+    const neighbors = collapsedText[index - 1] + collapsedText[index + 1];
+    return UNSPACED_PAIR.test(neighbors) ? '' : space;
+  });
 }
 
 /** Concatenates consecutive lines, with a space only between Latin words. */

@@ -1,47 +1,127 @@
 import type { TextScorer } from '../analyzer/types';
 import { HIRAGANA, KANJI, KATAKANA } from './characterClasses';
+import { findMinimumBy } from './statistics';
 import type { TextDirection } from './types';
 
 /** The characters at the same index look alike. */
-const KANJI_LOOK_ALIKES = '一力口工夕二卜八才';
-const KATAKANA_LOOK_ALIKES = 'ーカロエタニトハオ';
+const KATAKANA_FORMS = 'ーカロエタニトハオヘベペリ';
+const OTHER_FORMS = '一力口工夕二卜八才へべぺり';
 /** What recognizers return for the long vowel mark, which is a vertical stroke in vertical text. */
-const STROKES: Record<TextDirection, string> = { horizontal: '-−–—―', vertical: '|｜丨1lI' };
+const STROKES: Record<TextDirection, string> = { horizontal: '−–—―-', vertical: '|｜丨1lI' };
 
 /** How many characters on each side of a candidate are scored with it. */
-const CONTEXT_LENGTH = 10;
-/** The lattice cost by which a correction must win. */
+const CONTEXT_LENGTH = 8;
+/** The lattice cost that each replaced character must save. */
 const MIN_COST_GAIN = 3000;
 /** Occurs in almost no word, so substituting it gives the cost of an unknown katakana word. */
 const CONTROL_CHARACTER = 'ヂ';
+/** Every combination of a word's replacements is scored, so their number is capped. */
+const MAX_REPLACEMENT_COUNT = 4;
+const MAX_WORD_LENGTH = 24;
 
-const KATAKANA_CHARACTER = new RegExp(`[${KATAKANA}ー]`);
-const LETTER = new RegExp(`[${HIRAGANA}${KANJI}]`);
+const KATAKANA_PAIR = new RegExp(`[${KATAKANA}][${KATAKANA}ー]`);
+const OTHER_LETTER = new RegExp(`[${HIRAGANA}${KANJI}]`);
+/** Correct spellings that the lexicon would take for misreadings, as a character between its neighbours. */
+const PROTECTED_SPELLINGS = [
+  // ３カ月
+  /[0-9０-９一二三四五六七八九十百数何]カ./,
+  // ユーザ一覧, モニタ1台
+  /.[1一][台本個枚人杯件覧つ0-9]/,
+  // A1, Ill
+  /[0-9A-Za-z][1lI].|.[1lI][A-Za-z]/,
+  // ハ長調
+  /.[ハニヘトロ][長短音]/,
+  // もー嫌: a drawn-out vowel, unless a common word with 一 would start there
+  new RegExp(`[${HIRAGANA}]ー[^つ人緒番度日年生部般方本杯品時回応歩瞬切枚個階]`),
+];
 
+function createWordPattern(direction: TextDirection): RegExp {
+  return new RegExp(`[${KATAKANA}ー${OTHER_FORMS}${STROKES[direction]}]{1,${MAX_WORD_LENGTH}}`, 'g');
+}
+
+const WORD_PATTERNS = {
+  horizontal: createWordPattern('horizontal'),
+  vertical: createWordPattern('vertical'),
+};
+
+interface Replacement {
+  index: number;
+  character: string;
+}
+
+function applyReplacements(text: string, replacements: readonly Replacement[]): string {
+  return replacements.reduce(
+    (result, { index, character }) => result.slice(0, index) + character + result.slice(index + 1),
+    text,
+  );
+}
+
+/** Returns the character at `index` between its two neighbours, with a space for a missing one. */
+function getNeighborhood(text: string, index: number): string {
+  return (text[index - 1] ?? ' ') + text[index] + (text[index + 1] ?? ' ');
+}
+
+function proposeReplacement(text: string, index: number, direction: TextDirection): string | undefined {
+  const character = text[index];
+  const neighborhood = getNeighborhood(text, index);
+  if (PROTECTED_SPELLINGS.some(pattern => pattern.test(neighborhood))) {
+    return undefined;
+  }
+  if (KATAKANA_FORMS.includes(character)) {
+    const isIsolated = !KATAKANA_PAIR.test(neighborhood) && OTHER_LETTER.test(neighborhood);
+    return isIsolated ? OTHER_FORMS[KATAKANA_FORMS.indexOf(character)] : undefined;
+  }
+  return STROKES[direction].includes(character) ? 'ー' : KATAKANA_FORMS[OTHER_FORMS.indexOf(character)];
+}
+
+function listCombinations(replacements: readonly Replacement[]): Replacement[][] {
+  return replacements.reduce<Replacement[][]>(
+    (combinations, replacement) => [
+      ...combinations,
+      ...combinations.map(combination => [...combination, replacement]),
+    ],
+    [[]],
+  );
+}
+
+/** A new katakana must complete a listed word, since the lattice accepts any run of katakana. */
+function fitsSpelling(spelling: string, { index, character }: Replacement, scoreText: TextScorer): boolean {
+  const neighborhood = getNeighborhood(spelling, index);
+  const isInKatakanaWord = KATAKANA_PAIR.test(neighborhood) || neighborhood.startsWith('ー');
+  if (!KATAKANA_FORMS.includes(character)) {
+    return !isInKatakanaWord;
+  }
+  const controlSpelling = applyReplacements(spelling, [{ index, character: CONTROL_CHARACTER }]);
+  return isInKatakanaWord && scoreText(spelling) < scoreText(controlSpelling);
+}
+
+function chooseSpelling(text: string, replacements: readonly Replacement[], scoreText: TextScorer): string {
+  const candidates = listCombinations(replacements)
+    .map(combination => ({ combination, spelling: applyReplacements(text, combination) }))
+    .filter(({ combination, spelling }) =>
+      combination.every(replacement => fitsSpelling(spelling, replacement, scoreText)),
+    );
+  if (candidates.length === 1) {
+    return text;
+  }
+  const best = findMinimumBy(
+    candidates,
+    ({ combination, spelling }) => scoreText(spelling) + MIN_COST_GAIN * combination.length,
+  );
+  return best?.spelling ?? text;
+}
+
+/** Swaps characters such as 力 and カ, or 一 and ー, where the lexicon clearly prefers the other one. */
 export function correctLookAlikes(text: string, direction: TextDirection, scoreText: TextScorer): string {
-  const characters = Array.from(text);
-  characters.forEach((character, index) => {
-    const katakana = STROKES[direction].includes(character)
-      ? 'ー'
-      : KATAKANA_LOOK_ALIKES[KANJI_LOOK_ALIKES.indexOf(character)];
-    const kanji = KANJI_LOOK_ALIKES[KATAKANA_LOOK_ALIKES.indexOf(character)];
-    if (katakana === undefined && kanji === undefined) {
-      return;
-    }
-    const before = characters.slice(Math.max(0, index - CONTEXT_LENGTH), index).join('');
-    const after = characters.slice(index + 1, index + 1 + CONTEXT_LENGTH).join('');
-    const neighbors = before.slice(-1) + after.slice(0, 1);
-    const scoreWith = (candidate: string): number => scoreText(before + candidate + after);
-    if (katakana !== undefined && KATAKANA_CHARACTER.test(neighbors)) {
-      const cost = scoreWith(katakana);
-      if (cost + MIN_COST_GAIN <= scoreWith(character) && cost < scoreWith(CONTROL_CHARACTER)) {
-        characters[index] = katakana;
-      }
-    } else if (kanji !== undefined && !KATAKANA_CHARACTER.test(neighbors) && LETTER.test(neighbors)) {
-      if (scoreWith(kanji) + MIN_COST_GAIN <= scoreWith(character)) {
-        characters[index] = kanji;
-      }
-    }
+  return text.replace(WORD_PATTERNS[direction], (word: string, offset: number) => {
+    const wordStart = Math.min(offset, CONTEXT_LENGTH);
+    const context = text.slice(offset - wordStart, offset + word.length + CONTEXT_LENGTH);
+    const replacements = Array.from(word).flatMap((_, wordIndex) => {
+      const index = wordStart + wordIndex;
+      const character = proposeReplacement(context, index, direction);
+      return character === undefined ? [] : [{ index, character }];
+    });
+    const spelling = chooseSpelling(context, replacements.slice(0, MAX_REPLACEMENT_COUNT), scoreText);
+    return spelling.slice(wordStart, wordStart + word.length);
   });
-  return characters.join('');
 }

@@ -15,6 +15,20 @@ export interface MeasuredRow extends Row {
 /** Margins are taken from this many rows on each side, so that they follow a curved page. */
 const WINDOW_RADIUS = 6;
 const MIN_SLOPE_SAMPLE_COUNT = 3;
+// Distances are in characters.
+const MIN_INDENT = 0.55;
+const MIN_WRAPPED_MEASURE = 9;
+/** Line-breaking rules can move a character to the next line and leave a wrapped line this short. */
+const MAX_WRAPPED_SHORTFALL = 1.5;
+
+export function isIndented(row: MeasuredRow): boolean {
+  return row.indent >= MIN_INDENT;
+}
+
+/** Tests whether `row` fills a measure wide enough for running text. */
+export function reachesMargin(row: MeasuredRow): boolean {
+  return row.measure >= MIN_WRAPPED_MEASURE && row.shortfall <= MAX_WRAPPED_SHORTFALL;
+}
 
 /** Perspective leaves margins slanted even when the lines are level. This returns the slope of one margin. */
 function estimateMarginSlope({ rows, characterSize }: Region, getEdge: (row: Row) => number): number {
@@ -22,7 +36,7 @@ function estimateMarginSlope({ rows, characterSize }: Region, getEdge: (row: Row
     rows
       .slice(index + 1, index + 3)
       .map(next => ({ offset: getEdge(next) - getEdge(row), distance: getRowDistance(row, next) }))
-      .filter(({ offset }) => Math.abs(offset) < 0.6 * characterSize),
+      .filter(({ offset }) => Math.abs(offset) < MIN_INDENT * characterSize),
   );
   return samples.length < MIN_SLOPE_SAMPLE_COUNT
     ? 0

@@ -1,7 +1,9 @@
+import { containsKanji } from '../text/script';
 import { KANA, KANJI } from './characterClasses';
 import { expandBox, getCenter, getLength, getOverlap } from './geometry';
 import { getSizeRatio, type LayoutLine } from './layoutLine';
 import { createBoxSearch } from './spatialIndex';
+import { clampValue } from './statistics';
 
 /** Furigana is half the size of its base text; padded boxes make it look larger. */
 const MAX_SIZE_RATIO = 0.7;
@@ -10,10 +12,10 @@ const MIN_CENTER_DISTANCE = 0.3;
 const MAX_CENTER_DISTANCE = 1.15;
 /** Allows for overhanging furigana and for the error in locating a character from its index. */
 const POSITION_TOLERANCE = 1;
+const MISREAD_CONFIDENCE_RATIO = 0.25;
 
 const KANA_CHARACTERS = new RegExp(`[${KANA}]`, 'g');
 const KANJI_CHARACTERS = new RegExp(`[${KANJI}]`, 'g');
-const BASE_CHARACTER = new RegExp(`[${KANJI}]`);
 /** These occur in a small line of running text, but not in a word's reading. */
 const SENTENCE_MARKER = /[を。！？]|(?:です|ます|ません|ください)$/;
 
@@ -25,9 +27,17 @@ function looksLikeReading(text: string): boolean {
 }
 
 function hasKanjiNear(base: LayoutLine, position: number): boolean {
-  const index = ((position - base.inline.start) / getLength(base.inline)) * base.text.length;
+  const index = clampValue((position - base.inline.start) / getLength(base.inline), 0, 1) * base.text.length;
   const startIndex = Math.max(0, Math.floor(index - POSITION_TOLERANCE));
-  return BASE_CHARACTER.test(base.text.slice(startIndex, Math.max(0, Math.ceil(index + POSITION_TOLERANCE))));
+  return containsKanji(base.text.slice(startIndex, Math.ceil(index + POSITION_TOLERANCE)));
+}
+
+/** A lone symbol, or a reading far less certain than that of its base, is furigana that was misread. */
+function isMisread(line: LayoutLine, base: LayoutLine): boolean {
+  return (
+    (line.text.length === 1 && !containsKanji(line.text)) ||
+    line.confidence < MISREAD_CONFIDENCE_RATIO * base.confidence
+  );
 }
 
 function annotates(line: LayoutLine, base: LayoutLine): boolean {
@@ -37,7 +47,8 @@ function annotates(line: LayoutLine, base: LayoutLine): boolean {
     getSizeRatio(line, base) <= MAX_SIZE_RATIO &&
     centerDistance >= MIN_CENTER_DISTANCE &&
     centerDistance <= MAX_CENTER_DISTANCE &&
-    getOverlap(line.inline, base.inline) > 0
+    getOverlap(line.inline, base.inline) > 0 &&
+    (looksLikeReading(line.text) || isMisread(line, base))
   );
 }
 
@@ -51,5 +62,5 @@ export function removePrintedFurigana(lines: readonly LayoutLine[]): LayoutLine[
     const endPositions = [line.inline.start + line.characterSize, line.inline.end - line.characterSize];
     return endPositions.every(position => bases.some(base => hasKanjiNear(base, position)));
   };
-  return lines.filter(line => !(looksLikeReading(line.text) && isFurigana(line)));
+  return lines.filter(line => !isFurigana(line));
 }

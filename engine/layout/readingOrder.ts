@@ -9,7 +9,7 @@ import {
   type Interval,
 } from './geometry';
 import { getPrevailingDirection } from './layoutLine';
-import type { Section } from './paragraphs';
+import type { Section } from './sections';
 import { computeMedianBy, sumBy } from './statistics';
 import type { TextDirection } from './types';
 
@@ -22,6 +22,7 @@ interface Band extends Interval {
 const MIN_PANEL_GAP = 2.5;
 /** Columns run side by side for at least this fraction of the shorter one. Chat messages alternate instead. */
 const MIN_SIDE_BY_SIDE_RATIO = 0.4;
+const MIN_TITLE_SIZE_RATIO = 1.2;
 /** One page of a book or manga is narrower than this many characters. */
 const MIN_SPREAD_WIDTH = 55;
 const MIN_SPREAD_ASPECT_RATIO = 1.15;
@@ -104,6 +105,31 @@ function splitAroundColumns(sections: Section[], axes: Axes): Section[][] {
   return groups;
 }
 
+/** A title comes first even when it is centred over the second of three columns. */
+function splitOffTitle(sections: Section[], axes: Axes): Section[][] {
+  const [firstBand, ...otherBands] = splitIntoBands(sections, axes.projectCross);
+  const body = otherBands.flatMap(band => band.sections);
+  const [title] = firstBand.sections;
+  const isTitle =
+    firstBand.sections.length === 1 &&
+    body.length > 0 &&
+    title.characterSize >= MIN_TITLE_SIZE_RATIO * getTypicalSize(body);
+  return isTitle ? [[title], body] : [sections];
+}
+
+/** Tests for short captions in level rows, such as those under a grid of pictures. They are read row by row. */
+function isGrid(sections: Section[], axes: Axes): boolean {
+  const getStart = (section: Section): number => axes.projectCross(section).start;
+  return (
+    sections.every(
+      section => section.paragraphs.length === 1 && !section.isProse && section.rows[0].role === 'text',
+    ) &&
+    splitIntoBands(sections, axes.projectCross).every(band =>
+      band.sections.every(section => getStart(section) - band.start <= section.characterSize),
+    )
+  );
+}
+
 function getTypicalSize(sections: readonly Section[]): number {
   return computeMedianBy(
     sections,
@@ -120,6 +146,11 @@ function cutSections(sections: Section[], direction: TextDirection, scale: numbe
     () =>
       direction === 'vertical'
         ? getGroups(splitIntoBands(sections, axes.projectInline, MIN_PANEL_GAP * getTypicalSize(sections)))
+        : [],
+    () => (isManga ? [] : splitOffTitle(sections, axes)),
+    () =>
+      direction === 'horizontal' && isGrid(sections, axes)
+        ? getGroups(splitIntoBands(sections, axes.projectCross))
         : [],
     () => splitIntoColumns(sections, axes),
     () => (isManga ? [] : splitAroundColumns(sections, axes)),

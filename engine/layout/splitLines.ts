@@ -1,9 +1,10 @@
 import { buildChains, type Link } from './chains';
-import { createBox, expandInterval, getCenter, getOverlap, type Interval } from './geometry';
+import { createBox, expandInterval, getCenter, getLength, getOverlap, type Interval } from './geometry';
 import { getSizeContrast, mergeLines, type LayoutLine } from './layoutLine';
 import { joinTexts } from './lineText';
-import { isValueText } from './rowValues';
 import { createBoxSearch, type BoxSearch } from './spatialIndex';
+import { isChatStatus } from './textCues';
+import { isBareAmount, isValueText } from './valueText';
 
 // Distances are in characters.
 const MAX_CENTER_OFFSET = 0.5;
@@ -54,10 +55,24 @@ function continuesLine(first: LayoutLine, second: LayoutLine): boolean {
   );
 }
 
-/** Prices are left to `attachRowValues`, unless they touch the rest of their line. */
+/** Prices and timestamps stay separate, unless they touch the rest of their line. */
 function isSeparatedValue(first: LayoutLine, second: LayoutLine): boolean {
   const isTouching = second.inline.start - first.inline.end <= MAX_TOUCHING_GAP * first.characterSize;
-  return !isTouching && (isValueText(first.text) || isValueText(second.text));
+  return (
+    !isTouching &&
+    [first, second].some(
+      ({ text }) => isValueText(text) || isChatStatus(text) || (text.length > 2 && isBareAmount(text)),
+    )
+  );
+}
+
+/** Returns the text of `second`, less a character that lies in both boxes and was read twice. */
+function dropRepeatedCharacter(first: LayoutLine, second: LayoutLine): string {
+  const [character] = second.text;
+  const padding = Math.max(0, getLength(first.cross) - first.characterSize);
+  const minOverlap = /[、。,.]/.test(character) ? 0 : padding + first.characterSize / 2;
+  const isRepeated = first.text.endsWith(character) && getOverlap(first.inline, second.inline) > minOverlap;
+  return isRepeated ? second.text.slice(character.length) : second.text;
 }
 
 /** Reassembles each printed line that the recognizer returned in several parts. */
@@ -75,6 +90,15 @@ export function mergeSplitLines(lines: readonly LayoutLine[]): LayoutLine[] {
       .map(next => ({ source: line, target: next, cost: next.inline.start - line.inline.end }));
   });
   return buildChains(lines, links).map(parts =>
-    parts.length === 1 ? parts[0] : mergeLines(parts, joinTexts(parts.map(part => part.text))),
+    parts.length === 1
+      ? parts[0]
+      : mergeLines(
+          parts,
+          joinTexts(
+            parts.map((part, index) =>
+              index === 0 ? part.text : dropRepeatedCharacter(parts[index - 1], part),
+            ),
+          ),
+        ),
   );
 }

@@ -1,4 +1,5 @@
-import { HIRAGANA, KANJI, KATAKANA } from './characterClasses';
+import type { TextScorer } from '../analyzer/types';
+import { KANJI, KATAKANA } from './characterClasses';
 
 const SENTENCE_END = /[。．！？!?」』]$/;
 const POLITE_ENDING = /(?:です|ます|ません|ました|でした|ましょう|ください|下さい)$/;
@@ -10,7 +11,11 @@ const DANGLING_END = new RegExp(
 );
 /** Characters that Japanese typesetting never puts at the start of a paragraph. */
 const DEPENDENT_START = /^[、。，．」』）)ーぁぃぅぇぉっゃゅょァィゥェォッャュョをん々]/;
-const HIRAGANA_END = new RegExp(`[${HIRAGANA}]$`);
+const CHAT_STATUS = /^(?:既読 ?[0-9]* ?)?(?:(?:午前|午後)? ?[0-9]{1,2}:[0-9]{2})?$/;
+
+const CONTEXT_LENGTH = 10;
+/** Joining two unrelated lines rarely saves this much lattice cost; rejoining a cut word or phrase mostly does. */
+const MIN_JOIN_COST_GAIN = 2500;
 
 export function endsWithFinalPunctuation(text: string): boolean {
   return SENTENCE_END.test(text);
@@ -21,8 +26,9 @@ export function endsSentence(text: string): boolean {
   return SENTENCE_END.test(text) || POLITE_ENDING.test(text);
 }
 
-export function endsWithHiragana(text: string): boolean {
-  return HIRAGANA_END.test(text);
+/** Tests for the time or the read receipt that a chat app prints beside a message. */
+export function isChatStatus(text: string): boolean {
+  return CHAT_STATUS.test(text);
 }
 
 export function startsWithQuote(text: string): boolean {
@@ -34,6 +40,13 @@ export function startsWithListMarker(text: string): boolean {
 }
 
 /** Tests whether the wording alone shows that `nextText` continues `previousText`. */
-export function readsAsContinuation(previousText: string, nextText: string): boolean {
-  return DANGLING_END.test(previousText) || DEPENDENT_START.test(nextText);
+export function readsAsContinuation(previousText: string, nextText: string, scoreText: TextScorer): boolean {
+  if (DANGLING_END.test(previousText) || DEPENDENT_START.test(nextText)) {
+    return true;
+  }
+  const tail = previousText.slice(-CONTEXT_LENGTH);
+  const head = nextText.slice(0, CONTEXT_LENGTH);
+  return (
+    !endsSentence(tail) && scoreText(tail) + scoreText(head) - scoreText(tail + head) >= MIN_JOIN_COST_GAIN
+  );
 }
