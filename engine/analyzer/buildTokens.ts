@@ -1,20 +1,12 @@
-import { composeReading } from '../furigana/alignReading';
+import { SECONDARY_GRADE } from '../furigana/gradeFilter';
 import { getSourceEnd, getSourceStart, type MappedText } from '../text/mappedText';
 import type { RubySpan, Token } from '../token';
+import { createToken } from './createToken';
 import { findTokenEnd } from './groupMorphemes';
+import type { Lexicon } from './lexiconFormat';
 import { EMPTY_LIST, type Morpheme } from './morpheme';
-import { applySuffixRule } from './wordClass';
 
 const WHITESPACE_TOKEN_PATTERN = /\r\n|[\r\n]|[^\r\n]+/g;
-
-function getMorphemeReading(text: string, morpheme: Morpheme): string {
-  if (morpheme.reading !== null) {
-    return morpheme.reading;
-  }
-  return morpheme.ruby.length > 0 || morpheme.wordClass.hasKatakana
-    ? composeReading(text, morpheme.start, morpheme.end, morpheme.ruby)
-    : text.slice(morpheme.start, morpheme.end);
-}
 
 function findHighestGrade(text: string, kanjiGrades: Uint8Array): number {
   let highestGrade = 0;
@@ -27,46 +19,11 @@ function findHighestGrade(text: string, kanjiGrades: Uint8Array): number {
   return highestGrade;
 }
 
-/** Creates a token, with offsets into the normalized `text`, from its first morpheme. */
-function createToken(text: string, head: Morpheme): Token {
-  const { wordClass } = head;
-  const surface = text.slice(head.start, head.end);
-  const reading = getMorphemeReading(text, head);
-  return {
-    index: 0,
-    start: head.start,
-    end: head.end,
-    surface,
-    normalizedSurface: surface,
-    reading,
-    lemma: applySuffixRule(surface, wordClass.lemmaRule),
-    lemmaReading: applySuffixRule(reading, wordClass.lemmaReadingRule),
-    pos: wordClass.pos,
-    hasKanji: false,
-    kanjiGrade: 0,
-    ruby: head.ruby,
-    alternativeReadings: head.alternativeReadings,
-    isReadingGuessed: head.isReadingGuessed,
-    senseId: null,
-  };
-}
-
-function appendMorpheme(token: Token, text: string, morpheme: Morpheme): void {
-  const reading = getMorphemeReading(text, morpheme);
-  token.end = morpheme.end;
-  token.surface = token.normalizedSurface = text.slice(token.start, token.end);
-  token.reading += reading;
-  if (morpheme.ruby.length > 0) {
-    token.ruby = token.ruby.concat(morpheme.ruby);
-  }
-  if (token.alternativeReadings.length > 0) {
-    token.alternativeReadings = token.alternativeReadings.map(alternative => alternative + reading);
-  }
-  if (morpheme.wordClass.role === 'suruVerb') {
-    token.pos = 'verb';
-    token.lemma += 'する';
-    token.lemmaReading += 'する';
-  }
+/** Dictionaries list 学校, not 學校. */
+function standardizeKanji(text: string, standardKanji: Uint16Array): string {
+  return text.replace(/./g, character =>
+    String.fromCharCode(standardKanji[character.charCodeAt(0)] || character.charCodeAt(0)),
+  );
 }
 
 function mapToSource(token: Token, source: string, mapped: MappedText): void {
@@ -112,7 +69,7 @@ export function buildTokens(
   source: string,
   mapped: MappedText,
   morphemes: readonly Morpheme[],
-  kanjiGrades: Uint8Array,
+  { kanjiGrades, standardKanji }: Lexicon,
 ): Token[] {
   const { text } = mapped;
   const isEdited = text !== source;
@@ -120,15 +77,16 @@ export function buildTokens(
   let coveredEnd = 0;
   for (let index = 0; index < morphemes.length;) {
     const endIndex = findTokenEnd(morphemes, index);
-    const token = createToken(text, morphemes[index]);
-    for (index++; index < endIndex; index++) {
-      appendMorpheme(token, text, morphemes[index]);
-    }
+    const token = createToken(text, morphemes, index, endIndex);
+    index = endIndex;
     if (token.pos === 'whitespace') {
       continue;
     }
     token.kanjiGrade = findHighestGrade(token.normalizedSurface, kanjiGrades);
     token.hasKanji = token.kanjiGrade > 0;
+    if (token.kanjiGrade > SECONDARY_GRADE && token.pos !== 'properNoun') {
+      token.lemma = standardizeKanji(token.lemma, standardKanji);
+    }
     if (isEdited) {
       mapToSource(token, source, mapped);
     }

@@ -1,4 +1,8 @@
+import { createReadingSelector } from '../readings/contextModel';
+import { guessReadings } from '../readings/guessReadings';
+import { joinBrokenWords } from '../readings/joinBrokenWords';
 import { mergeNumbers } from '../readings/mergeNumbers';
+import { restoreStretchedWords } from '../readings/restoreStretchedWords';
 import { normalizeText } from '../text/normalize';
 import { buildTokens } from './buildTokens';
 import { createPathFinder, mapPath } from './lattice';
@@ -11,12 +15,17 @@ export function createAnalyzer(lexiconBuffer: ArrayBuffer): LoadedAnalyzer {
   const lexicon = readLexicon(lexiconBuffer);
   const findBestPath = createPathFinder(lexicon);
   const decoder = createMorphemeDecoder(lexicon);
+  const selectReadings = createReadingSelector(lexicon, decoder);
 
   return {
     analyze(source) {
-      const mapped = normalizeText(source);
-      const morphemes = mergeNumbers(mapped.text, mapPath(findBestPath(mapped.text), decoder.decodeMorpheme));
-      return buildTokens(source, mapped, morphemes, lexicon.kanjiGrades);
+      const joined = joinBrokenWords(normalizeText(source), findBestPath, decoder);
+      const mapped = restoreStretchedWords(joined, findBestPath);
+      const { text } = mapped;
+      const morphemes = mergeNumbers(text, mapPath(findBestPath(text), decoder.decodeMorpheme));
+      selectReadings(text, morphemes);
+      guessReadings(lexicon, text, morphemes);
+      return buildTokens(source, mapped, morphemes, lexicon);
     },
     scoreText: text => findBestPath(normalizeText(text).text).pathCost,
   };

@@ -6,6 +6,17 @@ import {
   UNKNOWN_RULE_LENGTH,
 } from './lexiconFormat';
 
+export type LatticeSections = Pick<
+  Lexicon,
+  | 'trieLabels'
+  | 'trieBases'
+  | 'trieChecks'
+  | 'connectionCosts'
+  | 'entryCosts'
+  | 'characterCategories'
+  | 'unknownWordRules'
+>;
+
 /** A lexicon entry at a text range, linked to the cheapest path that reaches it. */
 export interface LatticeNode {
   entry: number;
@@ -39,7 +50,7 @@ function createBoundaryNode(start: number): LatticeNode {
 }
 
 /** Viterbi search with MeCab's cost model. Nodes are objects because interpreters read fields fastest. */
-export function createPathFinder(lexicon: Lexicon): PathFinder {
+export function createPathFinder(lexicon: LatticeSections): PathFinder {
   const { trieLabels, trieBases, trieChecks, connectionCosts, entryCosts } = lexicon;
   const { characterCategories, unknownWordRules } = lexicon;
   const entryCountMask = (1 << ENTRY_COUNT_BITS) - 1;

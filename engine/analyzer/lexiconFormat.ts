@@ -25,6 +25,22 @@ export const SECTION_TYPES = {
   unknownWordRules: Int32Array,
   /** `Token.kanjiGrade` by UTF-16 code unit. */
   kanjiGrades: Uint8Array,
+  /** The standard form of a variant kanji by UTF-16 code unit; 0 for other characters. */
+  standardKanji: Uint16Array,
+  /** The code points that have a record in `kanjiReadings`. */
+  kanjiCodePoints: Int32Array,
+  /** Record boundaries in `kanjiReadings`, parallel to `kanjiCodePoints`. */
+  kanjiReadingOffsets: Int32Array,
+  /** Space-separated hiragana: the reading in compounds, then the kun readings (から.い). */
+  kanjiReadings: Uint16Array,
+  /** By entry: the offset of its record in `candidateLists`; 0 if it has one reading. */
+  entryCandidates: Int32Array,
+  /** Records of a stem key (0 without context weights), a count and `CANDIDATE_LENGTH` values each. */
+  candidateLists: Int32Array,
+  /** Records of one score per `Attachment`. */
+  priorScores: Int16Array,
+  /** Open-addressing multimap of pairs: a feature key and `weight << 8 | label`. */
+  contextWeights: Int32Array,
 } as const;
 
 export type SectionName = keyof typeof SECTION_TYPES;
@@ -42,6 +58,8 @@ export const ENTRY_COUNT_BITS = 5;
 export const WORD_CLASS_BITS = 10;
 export const WORD_CLASS_LENGTH = 16;
 export const UNKNOWN_RULE_LENGTH = 4;
+/** A word, its offset in `priorScores`, and `isOffered << 8 | label`. */
+export const CANDIDATE_LENGTH = 3;
 export const KANA_BLOCK_START = 0x3000;
 
 export function readLexicon(buffer: ArrayBuffer): Lexicon {

@@ -2,15 +2,20 @@ import type { RubySpan, TextRange } from '../token';
 import { KANA_BLOCK_START, type Lexicon, WORD_CLASS_BITS, WORD_CLASS_LENGTH } from './lexiconFormat';
 import { decodeWordClass, type WordClass } from './wordClass';
 
-/** One step of the best path. The reading stages update it in place. Offsets are into the normalized text. */
-export interface Morpheme extends TextRange {
-  entry: number;
-  connectionId: number;
+/** One way to read a morpheme. */
+export interface MorphemeReading {
   wordClass: WordClass;
   ruby: readonly RubySpan[];
   /** Set only where `ruby` does not determine the reading, as with bare digits. */
   reading: string | null;
-  alternativeReadings: readonly string[];
+}
+
+/** One step of the best path. The reading stages update it in place. Offsets are into the normalized text. */
+export interface Morpheme extends TextRange, MorphemeReading {
+  /** 0 for a morpheme that a rule made. */
+  entry: number;
+  connectionId: number;
+  alternatives: readonly MorphemeReading[];
   isReadingGuessed: boolean;
 }
 
@@ -64,7 +69,7 @@ export function createMorphemeDecoder(lexicon: Lexicon): MorphemeDecoder {
       wordClass: getWordClass(word),
       ruby: decodeRuby(word, start),
       reading: null,
-      alternativeReadings: EMPTY_LIST,
+      alternatives: EMPTY_LIST,
       isReadingGuessed: false,
     };
   }

@@ -1,5 +1,3 @@
-import { getSourceEnd, getSourceStart, replaceMatches } from '../text/mappedText';
-import { normalizeText } from '../text/normalize';
 import type { RubySpan, Token } from '../token';
 import { alignReading } from './alignReading';
 
@@ -21,12 +19,11 @@ function realignRuby(token: Token, reading: string): RubySpan[] {
     const counterReading = reading.slice(digitsLength, reading.length - okuriganaLength);
     return [hasSameDigits ? { ...firstSpan, reading: counterReading } : firstSpan, ...token.ruby.slice(1)];
   }
-  const mapped = replaceMatches(normalizeText(token.surface), /\s+/g, () => '');
-  return alignReading(mapped.text, reading).map(span => ({
-    start: token.start + getSourceStart(mapped, span.start),
-    end: token.start + getSourceEnd(mapped, span.end),
-    reading: span.reading,
-  }));
+  // The existing spans already map the kanji runs to the source text.
+  const spans = alignReading(token.normalizedSurface, reading);
+  return spans.length === token.ruby.length
+    ? token.ruby.map((span, index) => ({ ...span, reading: spans[index].reading }))
+    : [{ start: token.start, end: token.end, reading }];
 }
 
 /** Replaces the stem of `token.lemmaReading`: からかった → つらかった turns からい into つらい. */
@@ -41,6 +38,7 @@ function applyReading(token: Token, reading: string): Token {
     ...token,
     reading,
     lemmaReading: deriveLemmaReading(token, reading),
+    ...token.lemmasByReading?.[reading],
     ruby: realignRuby(token, reading),
     alternativeReadings: [token.reading, ...token.alternativeReadings.filter(other => other !== reading)],
     isReadingGuessed: false,

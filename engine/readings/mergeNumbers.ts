@@ -42,12 +42,16 @@ export function mergeNumbers(text: string, morphemes: readonly Morpheme[]): Morp
     merged.push({
       start: expression.start,
       end: expression.end,
-      entry: -1,
+      entry: 0,
       connectionId: COUNTER_CONNECTION_ID,
       wordClass: NUMBER_CLASS,
       ruby: expression.ruby,
       reading: expression.reading,
-      alternativeReadings: expression.alternativeReadings,
+      alternatives: expression.alternativeReadings.map(reading => ({
+        wordClass: NUMBER_CLASS,
+        ruby: [],
+        reading,
+      })),
       isReadingGuessed: false,
     });
     index = findIndexAtOrAfter(expression.end);

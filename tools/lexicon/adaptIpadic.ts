@@ -1,6 +1,10 @@
-import { normalizeText } from '../../engine/text/normalize';
 import { containsKanji } from '../../engine/text/script';
 import type { CharacterCategory, LexiconRow, LexiconSource } from './ipadic';
+import { dropRemovedWords } from './removedWords';
+import { toLexiconKey } from './variantKanji';
+
+/** Keeps a word spelled with variant kanji (眞, a name) from outranking the standard spelling's own. */
+const VARIANT_SPELLING_COST = 2500;
 
 /** Code unit ranges that IPADIC's char.def omits or assigns wrongly. */
 const CATEGORY_RANGES: [name: string, firstCode: number, lastCode: number][] = [
@@ -41,19 +45,25 @@ function adaptCategory(category: CharacterCategory, defaultCategory: CharacterCa
   }
 }
 
-/** Latin entries would split words into letters, and a kanji word needs a kana reading. */
-function isUsable({ surface, reading }: LexiconRow): boolean {
-  return !/^[A-Za-z]+$|\s/.test(surface) && (!containsKanji(surface) || /^[ぁ-ゖー・]+$/.test(reading));
+function isUsable({ surface, reading, conjugationForm }: LexiconRow): boolean {
+  if (!containsKanji(surface)) {
+    // Latin entries would split words into letters.
+    return !/^[A-Za-z]+$|\s/.test(surface);
+  }
+  // A verb contracted to its bare kanji (誤 for 誤る) would pose as half of a compound.
+  const isBareVerbStem = conjugationForm === '体言接続特殊２' && !/[ぁ-ゖ]$/.test(surface);
+  return !isBareVerbStem && /^[ぁ-ゖー・]+$/.test(reading);
 }
 
 /** Adapts IPADIC to the analyzer's normalized text, which keeps its whitespace. */
 export function adaptIpadic(ipadic: LexiconSource): LexiconSource {
   const rows = ipadic.rows.map(row => {
-    const surface = normalizeText(row.surface).text;
-    return surface === row.surface ? row : { ...row, surface, lemma: normalizeText(row.lemma).text };
+    const surface = toLexiconKey(row.surface);
+    const cost = row.cost + (containsKanji(surface) ? VARIANT_SPELLING_COST : 0);
+    return surface === row.surface ? row : { ...row, surface, cost, lemma: toLexiconKey(row.lemma) };
   });
   return {
-    rows: rows.filter(isUsable),
+    rows: dropRemovedWords(rows.filter(isUsable)),
     connectionCosts: ipadic.connectionCosts,
     categories: ipadic.categories.map(category => adaptCategory(category, ipadic.categories[0])),
     characterCategories: adaptCharacterCategories(ipadic),

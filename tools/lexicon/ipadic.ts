@@ -20,6 +20,8 @@ export interface LexiconRow {
   conjugationType: string;
   conjugationForm: string;
   lemma: string;
+  /** Where the row comes from. Rows of one origin share learned cost adjustments. */
+  origin: string;
 }
 
 /** MeCab's rule for proposing unknown words that start with a character of one category. */
@@ -57,15 +59,20 @@ function parseRow(line: string): LexiconRow {
     conjugationType: fields[8],
     conjugationForm: fields[9],
     lemma: fields[10],
+    origin: 'ipadic',
   };
 }
 
 function readConnectionCosts(): Int16Array<ArrayBuffer> {
   const costs = new Int16Array(CONNECTION_ID_COUNT * CONNECTION_ID_COUNT);
-  for (const line of readLines('matrix.def').slice(1)) {
-    const [leftId, rightId, cost] = line.split(' ');
-    costs[Number(rightId) * CONNECTION_ID_COUNT + Number(leftId)] = Number(cost);
-  }
+  // After its header, the file lists every pair in the order of left id, then right id.
+  readLines('matrix.def')
+    .slice(1)
+    .forEach((line, index) => {
+      const leftId = Math.floor(index / CONNECTION_ID_COUNT);
+      const rightId = index % CONNECTION_ID_COUNT;
+      costs[rightId * CONNECTION_ID_COUNT + leftId] = Number(line.slice(line.lastIndexOf(' ')));
+    });
   return costs;
 }
 
@@ -100,4 +107,12 @@ export function readIpadic(): LexiconSource {
     .sort()
     .flatMap(fileName => readLines(fileName).map(parseRow));
   return { rows, connectionCosts: readConnectionCosts(), ...readCharacterDefinitions() };
+}
+
+export function isName(row: LexiconRow): boolean {
+  return row.tag.startsWith('名詞,固有名詞');
+}
+
+export function isAffix(row: LexiconRow): boolean {
+  return row.tag.includes('接尾') || row.tag.startsWith('接頭詞');
 }

@@ -1,0 +1,125 @@
+import type { Morpheme } from '../analyzer/morpheme';
+import { type Attachment, getLeftBond, getScript } from './attachment';
+
+/** The kinds of feature, in the order in which `extractFeatures` lists them. Only `Topic` repeats. */
+export enum Template {
+  Bias,
+  Attachment,
+  Tag,
+  Surface,
+  PreviousTag,
+  PreviousScript,
+  PreviousCharacter,
+  PreviousWord,
+  PreviousTwoWords,
+  NextTag,
+  NextScript,
+  NextCharacter,
+  NextWord,
+  NextWordAndCharacter,
+  PreviousContent,
+  NextContent,
+  Topic,
+}
+
+const HASH_MASK = 0xffffff;
+const TEMPLATE_SHIFT = 24;
+/** Kanji and katakana words within this many morphemes of the same sentence indicate the topic. */
+const TOPIC_WINDOW = 8;
+const WHITESPACE_CONNECTION_ID = 0;
+const FULL_STOP_CONNECTION_ID = 8;
+const FIRST_KATAKANA = 0x30a1;
+
+/** The result has 24 bits, so that interpreters keep all hash arithmetic in small integers. */
+export function hashText(text: string, start: number, end: number): number {
+  let hash = 0;
+  for (let offset = start; offset < end; offset++) {
+    hash = (Math.imul(hash, 40507) + text.charCodeAt(offset)) & HASH_MASK;
+  }
+  return hash;
+}
+
+/** Returns the non-zero key under which the weights of `feature` for a stem are stored. */
+export function computeFeatureKey(stemKey: number, feature: number): number {
+  return (Math.imul(feature ^ stemKey, 0x2c1b3c6d) >> 1) | 1;
+}
+
+export function getTemplate(feature: number): Template {
+  return feature >> TEMPLATE_SHIFT;
+}
+
+/** Features stop here, so a sentence reads the same alone, as in training, and inside a passage. */
+function isSentenceBoundary({ connectionId }: Morpheme): boolean {
+  return connectionId === FULL_STOP_CONNECTION_ID || connectionId === WHITESPACE_CONNECTION_ID;
+}
+
+/** Adds the topic features in `direction` (1 or -1) and returns that of the nearest content word. */
+function addTopicFeatures(
+  text: string,
+  morphemes: readonly Morpheme[],
+  index: number,
+  direction: number,
+  features: number[],
+): number {
+  const firstFeatureIndex = features.length;
+  const template = Template.Topic << TEMPLATE_SHIFT;
+  const stopIndex = Math.max(-1, Math.min(morphemes.length, index + direction * (TOPIC_WINDOW + 1)));
+  for (let otherIndex = index + direction; otherIndex !== stopIndex; otherIndex += direction) {
+    const other = morphemes[otherIndex];
+    const { start, end, ruby } = other;
+    if (ruby.length > 0) {
+      for (let offset = ruby[0].end - 1; offset >= ruby[0].start; offset--) {
+        features[features.length] = template | text.charCodeAt(offset);
+      }
+    } else if (isSentenceBoundary(other)) {
+      break;
+    } else if (end - start > 1 && text.charCodeAt(start) >= FIRST_KATAKANA) {
+      features[features.length] = template | hashText(text, start, end);
+    }
+  }
+  return features.length > firstFeatureIndex ? features[firstFeatureIndex] & HASH_MASK : 0;
+}
+
+/** Returns the context of the morpheme at `index` as hashes tagged with their template. */
+export function extractFeatures(
+  text: string,
+  morphemes: readonly Morpheme[],
+  index: number,
+  attachment: Attachment,
+): number[] {
+  const { start, end, connectionId } = morphemes[index];
+  const previous = index > 0 && !isSentenceBoundary(morphemes[index - 1]) ? morphemes[index - 1] : null;
+  const next =
+    index + 1 < morphemes.length && !isSentenceBoundary(morphemes[index + 1]) ? morphemes[index + 1] : null;
+  const previousStart = previous === null ? start : previous.start;
+  const hasTwoPrevious = previous !== null && index > 1 && !isSentenceBoundary(morphemes[index - 2]);
+  const nextEnd = next === null ? end : next.end;
+  const previousCode = previous === null ? 0 : text.charCodeAt(start - 1);
+  const nextCode = next === null ? 0 : text.charCodeAt(end);
+  // What follows a suffix says little about the same kanji as a word of its own.
+  const suffixSalt = getLeftBond(attachment) === 0 ? 0 : 1 << 20;
+  const features = [
+    0,
+    attachment,
+    connectionId ^ suffixSalt,
+    hashText(text, start, end) ^ suffixSalt,
+    previous === null ? 0 : previous.connectionId,
+    getScript(previousCode) ^ suffixSalt,
+    previousCode,
+    hashText(text, previousStart, start),
+    hashText(text, hasTwoPrevious ? morphemes[index - 2].start : previousStart, start),
+    (next === null ? 0 : next.connectionId) ^ suffixSalt,
+    getScript(nextCode) ^ suffixSalt,
+    nextCode ^ suffixSalt,
+    hashText(text, start, nextEnd) ^ suffixSalt,
+    hashText(text, end, next !== null && nextEnd < text.length ? nextEnd + 1 : nextEnd),
+    0,
+    0,
+  ];
+  features[Template.PreviousContent] = addTopicFeatures(text, morphemes, index, -1, features);
+  features[Template.NextContent] = addTopicFeatures(text, morphemes, index, 1, features);
+  for (let template = Template.Topic - 1; template > 0; template--) {
+    features[template] |= template << TEMPLATE_SHIFT;
+  }
+  return features;
+}

@@ -1,0 +1,95 @@
+import { CANDIDATE_LENGTH, type Lexicon } from '../analyzer/lexiconFormat';
+import type { Morpheme, MorphemeDecoder, MorphemeReading } from '../analyzer/morpheme';
+import { getAttachment } from './attachment';
+import { computeFeatureKey, extractFeatures } from './contextFeatures';
+
+/** Scores are log-odds multiplied by this factor. */
+export const WEIGHT_SCALE = 64;
+
+const MAX_ALTERNATIVE_COUNT = 3;
+const LABEL_MASK = 0xff;
+const OFFERED_FLAG = 0x100;
+
+/** Returns the offset in `contextWeights` at which probing for `key` starts. */
+export function getFirstSlot(key: number, tableLength: number): number {
+  return (key >> 8) & (tableLength - 2);
+}
+
+/** Returns the stage that picks a reading for each morpheme with several, by a log-linear model. */
+export function createReadingSelector(
+  lexicon: Lexicon,
+  decoder: MorphemeDecoder,
+): (text: string, morphemes: readonly Morpheme[]) => void {
+  const { entryCandidates, candidateLists, priorScores, contextWeights } = lexicon;
+  const tableLength = contextWeights.length;
+  const scoresByLabel = new Int32Array(LABEL_MASK + 1);
+  const getScore = (offset: number): number => scoresByLabel[candidateLists[offset + 2] & LABEL_MASK];
+
+  function addFeatureWeights(stemKey: number, features: number[]): void {
+    for (let index = 0; index < features.length; index++) {
+      const key = computeFeatureKey(stemKey, features[index]);
+      for (
+        let slot = getFirstSlot(key, tableLength);
+        contextWeights[slot] !== 0;
+        slot = (slot + 2) % tableLength
+      ) {
+        if (contextWeights[slot] === key) {
+          const weightAndLabel = contextWeights[slot + 1];
+          scoresByLabel[weightAndLabel & LABEL_MASK] += weightAndLabel >> 8;
+        }
+      }
+    }
+  }
+
+  /** Returns the offsets of the candidates of the morpheme at `index`, best first. */
+  function rankCandidates(
+    text: string,
+    morphemes: readonly Morpheme[],
+    index: number,
+    listOffset: number,
+  ): number[] {
+    const attachment = getAttachment(text, morphemes, index);
+    const firstOffset = listOffset + 2;
+    const endOffset = firstOffset + candidateLists[listOffset + 1] * CANDIDATE_LENGTH;
+    for (let offset = firstOffset; offset < endOffset; offset += CANDIDATE_LENGTH) {
+      scoresByLabel[candidateLists[offset + 2] & LABEL_MASK] =
+        priorScores[candidateLists[offset + 1] + attachment];
+    }
+    if (candidateLists[listOffset] !== 0) {
+      addFeatureWeights(candidateLists[listOffset], extractFeatures(text, morphemes, index, attachment));
+    }
+    // Insertion sort: the lists are short, and Hermes does not guarantee a stable Array.prototype.sort.
+    const ranked: number[] = [];
+    for (let offset = firstOffset; offset < endOffset; offset += CANDIDATE_LENGTH) {
+      let rank = ranked.length;
+      for (const score = getScore(offset); rank > 0 && getScore(ranked[rank - 1]) < score; rank--) {
+        ranked[rank] = ranked[rank - 1];
+      }
+      ranked[rank] = offset;
+    }
+    return ranked;
+  }
+
+  function applyRanking(morpheme: Morpheme, ranked: number[]): void {
+    morpheme.wordClass = decoder.getWordClass(candidateLists[ranked[0]]);
+    morpheme.ruby = decoder.decodeRuby(candidateLists[ranked[0]], morpheme.start);
+    const alternatives: MorphemeReading[] = [];
+    for (let rank = 1; rank < ranked.length && alternatives.length < MAX_ALTERNATIVE_COUNT; rank++) {
+      const word = candidateLists[ranked[rank]];
+      if ((candidateLists[ranked[rank] + 2] & OFFERED_FLAG) !== 0) {
+        const ruby = decoder.decodeRuby(word, morpheme.start);
+        alternatives.push({ wordClass: decoder.getWordClass(word), ruby, reading: null });
+      }
+    }
+    morpheme.alternatives = alternatives;
+  }
+
+  return (text, morphemes) => {
+    for (let index = 0; index < morphemes.length; index++) {
+      const listOffset = entryCandidates[morphemes[index].entry];
+      if (listOffset !== 0) {
+        applyRanking(morphemes[index], rankCandidates(text, morphemes, index, listOffset));
+      }
+    }
+  };
+}

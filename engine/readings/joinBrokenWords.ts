@@ -1,0 +1,89 @@
+import { findTokenEnd } from '../analyzer/groupMorphemes';
+import { mapPath, type PathFinder } from '../analyzer/lattice';
+import type { Morpheme, MorphemeDecoder } from '../analyzer/morpheme';
+import { type MappedText, replaceMatches } from '../text/mappedText';
+import { isJapanese } from '../text/script';
+
+/** `wrap` is a line break that only the width of the page caused. */
+type GapKind = 'wrap' | 'prose' | 'list';
+
+const WHITESPACE_PATTERN = /\s+/g;
+const LINE_BREAK_PATTERN = /\r\n?|\n/;
+/** Tabs, blank lines and wide runs of spaces separate on purpose. */
+const JOINABLE_GAP_PATTERN = /^(?:[ \u00a0\u3000]{1,2}|[ \u3000]*(?:\r\n?|\n) *)$/;
+const PROSE_PATTERN = /[。、!?をはが]|です|ます/;
+const SENTENCE_PUNCTUATION_PATTERN = /[。、]/;
+/** How many characters on each side are searched for the lines around a gap. */
+const LINE_WINDOW = 80;
+const WORD_WINDOW = 10;
+const MIN_WRAPPED_LINE_LENGTH = 8;
+/** Line-breaking rules and half-width characters make full lines differ by about this many characters. */
+const LINE_LENGTH_TOLERANCE = 2;
+/** What a word must save to span a gap. In a list, only unknown fragments (ラー, メン) cost that much. */
+const CROSSING_COSTS = { prose: 1200, list: 14_000 };
+
+function classifyGap(text: string, start: number, end: number, isLineBreak: boolean): GapKind {
+  const linesBefore = text.slice(Math.max(0, start - LINE_WINDOW), start).split(LINE_BREAK_PATTERN);
+  const linesAfter = text.slice(end, end + LINE_WINDOW).split(LINE_BREAK_PATTERN);
+  const line = linesBefore[linesBefore.length - 1];
+  const isProse = PROSE_PATTERN.test(line + linesAfter[0]);
+  const neighbourLength = Math.max(linesAfter[0].length, linesBefore[linesBefore.length - 2]?.length ?? 0);
+  const isFullLine =
+    line.length >= Math.max(MIN_WRAPPED_LINE_LENGTH, neighbourLength - LINE_LENGTH_TOLERANCE);
+  const endsInSentence = SENTENCE_PUNCTUATION_PATTERN.test(line + linesAfter.join(''));
+  if (isLineBreak && isFullLine && endsInSentence && (isProse || line.length === neighbourLength)) {
+    return 'wrap';
+  }
+  return isProse ? 'prose' : 'list';
+}
+
+/** Whether `right` needs `left` to be read or grouped correctly although they are two morphemes. */
+function dependsOnPrevious(left: Morpheme, right: Morpheme, isSpaceInProse: boolean): boolean {
+  const { pos } = right.wordClass;
+  return (
+    findTokenEnd([left, right], 0) === 2 ||
+    (isSpaceInProse &&
+      (pos === 'suffix' || pos === 'particle' || (pos === 'properNoun' && left.wordClass.pos === pos)))
+  );
+}
+
+/** Removes the line breaks and spaces that interrupt a word or a wrapped sentence, and keeps those of lists. */
+export function joinBrokenWords(
+  mapped: MappedText,
+  findBestPath: PathFinder,
+  decoder: MorphemeDecoder,
+): MappedText {
+  const { text } = mapped;
+
+  function isInsideWord(start: number, end: number, kind: 'prose' | 'list', isLineBreak: boolean): boolean {
+    const before = text.slice(Math.max(0, start - WORD_WINDOW), start).replace(WHITESPACE_PATTERN, '');
+    const after = text.slice(end, end + WORD_WINDOW).replace(WHITESPACE_PATTERN, '');
+    const gapOffset = before.length;
+    const endNode = findBestPath(before + after, (_, wordStart, wordEnd) =>
+      wordStart < gapOffset && gapOffset < wordEnd ? CROSSING_COSTS[kind] : 0,
+    );
+    const morphemes = mapPath(endNode, decoder.decodeMorpheme);
+    const index = morphemes.findIndex(morpheme => morpheme.start === gapOffset);
+    return (
+      index < 0 || dependsOnPrevious(morphemes[index - 1], morphemes[index], kind === 'prose' && !isLineBreak)
+    );
+  }
+
+  function shouldRemoveGap(gap: string, start: number): boolean {
+    const end = start + gap.length;
+    const isLineBreak = LINE_BREAK_PATTERN.test(gap);
+    const isAfterDigit = /\d/.test(text.charAt(start - 1));
+    if (
+      !(isAfterDigit || isJapanese(text.charCodeAt(start - 1))) ||
+      !isJapanese(text.charCodeAt(end)) ||
+      !JOINABLE_GAP_PATTERN.test(gap)
+    ) {
+      return false;
+    }
+    // Typographers put a space between digits and their counter (3 人) in lists too.
+    const kind = isAfterDigit && gap === ' ' ? 'prose' : classifyGap(text, start, end, isLineBreak);
+    return kind === 'wrap' || isInsideWord(start, end, kind, isLineBreak);
+  }
+
+  return replaceMatches(mapped, /\s+/g, (gap, offset) => (shouldRemoveGap(gap, offset) ? '' : gap));
+}

@@ -1,0 +1,114 @@
+import { alignReading } from '../../engine/furigana/alignReading';
+import { toHiragana } from '../../engine/text/kana';
+import { containsKanji } from '../../engine/text/script';
+import type { KanjiEntry } from '../edrdg/kanjidic';
+import type { RubySpan } from '../../engine/token';
+import { describeCandidate } from './candidateTraits';
+import { type CompoundCounts, computeShare } from './compoundCounts';
+import { type EdictIndex, type EdictWord, findEdictWord } from './edictWords';
+import { isAffix, isName, type LexiconRow } from './ipadic';
+
+export interface ReadingEvidence {
+  rowsBySurface: Map<string, LexiconRow[]>;
+  edict: EdictIndex;
+  kanji: Map<string, KanjiEntry>;
+  compoundCounts: CompoundCounts;
+}
+
+/** A reading that the context model may give a lexicon entry. */
+export interface Candidate {
+  row: LexiconRow;
+  ruby: RubySpan[];
+  /** The reading of the kanji alone, which is the same for all conjugation forms. */
+  label: string;
+  /** See `describeCandidate`. */
+  traits: string;
+  isOffered: boolean;
+}
+
+const MAX_CANDIDATE_COUNT = 10;
+const MIN_COMPOUND_SHARE = 0.06;
+/** Forms that the lattice confuses with nouns (通り, 辛). */
+const NOMINAL_FORMS = new Set(['*', '連用形', 'ガル接続']);
+
+/** The part of `surface` up to its last kanji. All words with one stem share context weights. */
+export function getStem(surface: string): string {
+  return surface.replace(/[ぁ-ゖ]+$/, '');
+}
+
+function canSubstitute(entryRow: LexiconRow, row: LexiconRow): boolean {
+  if (isName(row) && !isName(entryRow)) {
+    return false;
+  }
+  return (
+    row.conjugationForm === entryRow.conjugationForm ||
+    (NOMINAL_FORMS.has(row.conjugationForm) && NOMINAL_FORMS.has(entryRow.conjugationForm))
+  );
+}
+
+/** Returns the readings that EDICT gives `surface` as a word or as a part of compounds. */
+function listAttestedReadings(surface: string, { edict, kanji, compoundCounts }: ReadingEvidence): string[] {
+  const words = (edict.get(surface) ?? []).filter(word => word.usage !== 'rare');
+  const compoundReadings = [compoundCounts.final.get(surface), compoundCounts.initial.get(surface)].flatMap(
+    counts =>
+      [...(counts?.keys() ?? [])].filter(reading => computeShare(counts, reading) >= MIN_COMPOUND_SHARE),
+  );
+  const onReadings = kanji.get(surface)?.onReadings.slice(0, 1).map(toHiragana) ?? [];
+  return [...compoundReadings, ...onReadings, ...words.map(word => word.reading)];
+}
+
+/** Returns one row for each reading that the context model may give `entryRow`, which comes first. */
+function listCandidateRows(entryRow: LexiconRow, evidence: ReadingEvidence): LexiconRow[] {
+  const rankRow = (row: LexiconRow): number =>
+    row.cost + (row.connectionId === entryRow.connectionId ? -1e5 : 0) + (isName(row) ? 2e5 : 0);
+  const rows = evidence.rowsBySurface
+    .get(entryRow.surface)!
+    .filter(row => canSubstitute(entryRow, row))
+    .sort((left, right) => rankRow(left) - rankRow(right));
+  const attestedRows = NOMINAL_FORMS.has(entryRow.conjugationForm)
+    ? listAttestedReadings(entryRow.surface, evidence).map(reading => ({
+        ...entryRow,
+        reading,
+        origin: 'attested',
+      }))
+    : [];
+  return [entryRow, ...rows.filter(row => !isName(row)), ...attestedRows, ...rows.filter(isName)]
+    .filter((row, index, all) => all.findIndex(other => other.reading === row.reading) === index)
+    .slice(0, MAX_CANDIDATE_COUNT);
+}
+
+/** Whether the Word sheet offers `candidate` as another reading of `entryRow`. */
+function isOffered(entryRow: LexiconRow, candidate: LexiconRow, word: EdictWord | undefined): boolean {
+  if (candidate.conjugationForm !== entryRow.conjugationForm) {
+    return false;
+  }
+  if (isName(entryRow)) {
+    return candidate.tag === entryRow.tag;
+  }
+  const isAffixOnly = word?.posCodes.every(code => /suf|pref|ctr/.test(code));
+  return (
+    word !== undefined &&
+    word.usage !== 'rare' &&
+    (isAffix(entryRow) || !isAffixOnly) &&
+    (word.usage === 'common' || candidate.origin !== 'attested' || candidate.surface.length > 1)
+  );
+}
+
+/** Returns the candidates of `entryRow`, its own reading first, or none if it has no other reading. */
+export function listCandidates(entryRow: LexiconRow, evidence: ReadingEvidence): Candidate[] {
+  const rows = containsKanji(entryRow.surface) ? listCandidateRows(entryRow, evidence) : [];
+  if (rows.length < 2) {
+    return [];
+  }
+  return rows.map(row => {
+    const ruby = alignReading(row.surface, row.reading);
+    const word = findEdictWord(row, evidence.edict);
+    return {
+      row,
+      ruby,
+      label: ruby.map(span => span.reading).join(''),
+      traits: describeCandidate(entryRow, row, word, evidence),
+      isOffered: isOffered(entryRow, row, word),
+    };
+  });
+}
