@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,16 +21,28 @@ const WINDOW_SIZE = 7;
 interface HistoryListProps {
   summaries: PassageSummary[];
   excerptsById?: Map<string, Excerpt>;
+  /** The list scrolls to the top when this changes. */
+  scrollResetKey: string;
   onEndReached(): void;
 }
 
-export function HistoryList({ summaries, excerptsById, onEndReached }: HistoryListProps): ReactElement {
+export function HistoryList({
+  summaries,
+  excerptsById,
+  scrollResetKey,
+  onEndReached,
+}: HistoryListProps): ReactElement {
   const insets = useSafeAreaInsets();
   const today = useToday();
   const showToast = useShowToast();
   const writeHistory = useHistoryWrite();
   const openPassage = useOpenPassage();
   const revealedRowRef = useRef<SwipeableMethods>(null);
+  const listRef = useRef<FlatList<PassageSummary>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   const setRevealedRow = useCallback((row: SwipeableMethods | null) => {
     if (revealedRowRef.current !== row) {
@@ -70,6 +82,7 @@ export function HistoryList({ summaries, excerptsById, onEndReached }: HistoryLi
 
   return (
     <FlatList
+      ref={listRef}
       testID="history-list"
       data={summaries}
       renderItem={renderItem}

@@ -12,6 +12,8 @@ import type { Excerpt } from './search';
 
 /** A swipe of at least this many points deletes without a tap on the revealed button. */
 const FULL_SWIPE_DISTANCE = 200;
+/** Never reached, which leaves a rightward swipe on a closed row to the system's back gesture. */
+const UNREACHABLE_DRAG_OFFSET = 10_000;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface HistoryRowProps {
@@ -80,6 +82,7 @@ function SwipeableRow({
   return (
     <Swipeable
       ref={swipeableRef}
+      dragOffsetFromLeft={isRevealed ? undefined : UNREACHABLE_DRAG_OFFSET}
       onSwipeableClose={() => setIsRevealed(false)}
       onSwipeableOpenStartDrag={startReveal}
       onSwipeableWillOpen={finishSwipe}

@@ -88,7 +88,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
       </Column>
       {summaries.length > 0 ? (
         <HistoryList
-          key={filter}
+          scrollResetKey={`${filter}/${query}`}
           summaries={summaries}
           excerptsById={excerptsById}
           onEndReached={() => setMaxCount(count => (summaries.length < count ? count : count + PAGE_SIZE))}

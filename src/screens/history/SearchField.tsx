@@ -32,7 +32,7 @@ export function SearchField({ isBusy, onChangeQuery }: SearchFieldProps): ReactE
   return (
     <View className="flex-row items-center gap-2 rounded-button bg-sunken pl-3">
       {isBusy ? (
-        <ActivityIndicator aria-label="Searching" color={colors.faint} />
+        <ActivityIndicator accessibilityLabel="Searching" color={colors.faint} />
       ) : (
         <Icon icon={Search} color="faint" size={20} />
       )}
