@@ -20,7 +20,7 @@ async function selectOption(name: string) {
 }
 
 function turnFuriganaOff() {
-  fireEvent(screen.getByRole('switch', { name: 'Furigana' }), 'valueChange', false);
+  fireEvent(screen.getByLabelText('Furigana'), 'valueChange', false);
 }
 
 describe('Settings', () => {
@@ -33,6 +33,12 @@ describe('Settings', () => {
     await selectOption(name);
     expect(screen.getByRole('radio', { name })).toBeChecked();
     expect(reopenStore(storage).getSettings()).toMatchObject(expected);
+  });
+
+  test('tapping the Furigana label toggles its switch', async () => {
+    const { storage } = await renderSettings();
+    fireEvent.press(screen.getByText('Furigana'));
+    expect(reopenStore(storage).getSettings().furiganaOn).toBe(false);
   });
 
   test('the furigana settings are shared with the extension at start and on each change', async () => {

@@ -13,6 +13,7 @@ import { Typography } from '../../components/Typography';
 import type { ScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
 import type { PhonePlatform } from '../../services/system';
+import { MAX_FONT_SCALE } from '../../theme/tokens';
 
 const APP_ICON_SIZE = 72;
 
@@ -36,7 +37,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
             <SvgXml xml={about.iconSvg} width={APP_ICON_SIZE} height={APP_ICON_SIZE} />
           </View>
           <View className="flex-1">
-            <Typography role="heading" variant="headline">
+            <Typography role="heading" variant="headline" maxFontSizeMultiplier={MAX_FONT_SCALE.bar}>
               Soegana
             </Typography>
             <Typography color="muted">Version {about.version}</Typography>

@@ -23,7 +23,7 @@ const GUIDES: Record<PhonePlatform, Guide> = {
     browserName: 'Safari',
     steps: [
       {
-        title: 'Find Safari’s extensions',
+        title: "Find Safari's extensions",
         instruction:
           'Open the Settings app and go to Apps › Safari › Extensions. Before iOS 18, go to Safari › Extensions.',
       },
@@ -34,7 +34,7 @@ const GUIDES: Record<PhonePlatform, Guide> = {
         instruction: 'To turn furigana off for one site, tap the page menu in the address bar, then Soegana.',
       },
     ],
-    note: 'Safari follows this app’s “Furigana” and “Show furigana on” settings.',
+    note: "Safari follows this app's “Furigana” and “Show furigana on” settings.",
   },
   android: {
     browserName: 'Firefox',
@@ -53,7 +53,7 @@ const GUIDES: Record<PhonePlatform, Guide> = {
         instruction: 'To turn furigana off for one site, open the menu, then Extensions, then Soegana.',
       },
     ],
-    note: 'Firefox can’t read this app’s settings, so “Furigana” and “Show furigana on” are also in the extension’s panel.',
+    note: "Firefox can't read this app's settings, so “Furigana” and “Show furigana on” are also in the extension's panel.",
   },
 };
 

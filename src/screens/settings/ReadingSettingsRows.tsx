@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, Switch } from 'react-native';
 import { formatMinGrade, MIN_GRADE_OPTIONS } from '../../../engine/furigana/gradeFilter';
 import { FormRow } from '../../components/FormRow';
 import { SegmentedControl, type Option } from '../../components/SegmentedControl';
@@ -24,15 +24,22 @@ export function ReadingSettingsRows(): ReactElement {
   const updateSettings = useUpdateSettings();
   return (
     <>
-      <FormRow label="Furigana">
-        <Switch
-          aria-label="Furigana"
-          value={settings.furiganaOn}
-          onValueChange={furiganaOn => updateSettings({ furiganaOn })}
-          thumbColor={COLORS.light.control}
-          trackColor={{ true: colors.accent, false: colors.faint }}
-        />
-      </FormRow>
+      {/* The switch alone is smaller than a touch target, so the whole row toggles it. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => updateSettings({ furiganaOn: !settings.furiganaOn })}
+      >
+        <FormRow label="Furigana">
+          <Switch
+            accessibilityLabel="Furigana"
+            value={settings.furiganaOn}
+            onValueChange={furiganaOn => updateSettings({ furiganaOn })}
+            thumbColor={COLORS.light.control}
+            trackColor={{ true: colors.accent, false: colors.faint }}
+          />
+        </FormRow>
+      </Pressable>
       <SelectRow
         label="Show furigana on"
         description="Hide the readings of kanji you already know. Grades follow the order taught in Japanese schools."
