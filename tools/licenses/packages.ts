@@ -4,7 +4,41 @@ import { dependencies } from '../../package.json';
 import { PROJECT_ROOT } from '../paths';
 
 /** Indirect dependencies that appear in the source map of a release bundle. */
-const BUNDLED_INDIRECT_DEPENDENCIES: string[] = [];
+const BUNDLED_INDIRECT_DEPENDENCIES = [
+  '@react-native/asset-utils',
+  '@react-native/js-polyfills',
+  '@react-native/normalize-colors',
+  '@react-native/virtualized-lists',
+  '@react-navigation/core',
+  '@react-navigation/elements',
+  '@react-navigation/routers',
+  'base64-js',
+  'color',
+  'color-convert',
+  'color-name',
+  'color-string',
+  'escape-string-regexp',
+  'fast-deep-equal',
+  'invariant',
+  'is-arrayish',
+  'memoize-one',
+  'metro-runtime',
+  'nanoid',
+  'nitro-core',
+  'nullthrows',
+  'promise',
+  'react-freeze',
+  'react-is',
+  'react-native-css-interop',
+  'react-native-is-edge-to-edge',
+  'regenerator-runtime',
+  'scheduler',
+  'simple-swizzle',
+  'stacktrace-parser',
+  'use-latest-callback',
+  'warn-once',
+  'whatwg-fetch',
+];
 
 interface PackageManifest {
   license: string;
