@@ -4,6 +4,7 @@ import type { Neighbour, Neighbours, WordQuery } from './types';
 
 const OBJECT_DISTANCE = 4;
 const PRICE_PATTERN = /[\d〇一二三四五六七八九十百千万]円$|^¥|^\d[\d,]+0$/;
+const HONORIFIC_PREFIX_PATTERN = /^[おご](?=[一-鿿]{2})/;
 const NEGATIVE_PATTERN = /な[いかくけ]|ません|ず$/;
 const PASSIVE_PATTERN = /[かがさたなばまらわ]れ/;
 
@@ -55,7 +56,7 @@ export function listContextFeatures({ normalizedSurface, pos, neighbours }: Word
     '-1end': getLastCharacter(before[0]),
     predicateEnd: getLastCharacter(predicate),
     predicate: predicate?.lemma,
-    object: findObject(before)?.lemma,
+    object: findObject(before)?.lemma.replace(HONORIFIC_PREFIX_PATTERN, ''),
   };
   const nearWords = [...before, ...after].filter(isContentWord);
   return [

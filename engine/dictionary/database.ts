@@ -11,10 +11,11 @@ function formatPlaceholders(parameters: readonly string[]): string {
   return parameters.map(() => '?').join(',');
 }
 
-/** Returns the entries whose spelling or reading is one of `words`, in one query. */
+/** Returns the entries whose spelling or reading is one of `words`, with their weights for `features`. */
 export async function findRecords(
   sql: SqlQuery,
   words: readonly string[],
+  features: readonly string[] = [],
 ): Promise<Map<string, EntryRecord[]>> {
   const keys = words.map(toSearchKey);
   const rows = await sql(
@@ -30,8 +31,8 @@ export async function findRecords(
         .map(row => ({
           id: row.id as number,
           forms: decodeForms(row.forms as string),
-          senses: decodeSenses(row.senses as string),
-          kanaWeights: decodeWeights(row.kana_weights as string),
+          senses: decodeSenses(row.senses as string, features),
+          kanaWeights: decodeWeights(row.kana_weights as string, features),
         })),
     ]),
   );

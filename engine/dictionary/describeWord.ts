@@ -5,7 +5,7 @@ import { findParts } from './findParts';
 import { findPhrases } from './findPhrases';
 import { lookUpWord } from './lookUpWord';
 import { splitQuantity } from './quantity';
-import type { DictEntry, SqlQuery, WordDetails, WordQuery } from './types';
+import type { DictEntry, SqlQuery, WordDetails } from './types';
 
 const MAX_OTHER_ENTRY_COUNT = 3;
 

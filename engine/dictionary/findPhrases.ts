@@ -65,9 +65,8 @@ export async function findPhrases(
   );
   const phrases: WordMatch[] = [];
   for (const candidate of candidates) {
-    const { firstIndex, lastIndex, spelling, reading } = candidate;
-    const { start } = tokens[firstIndex];
-    const { end, pos } = tokens[lastIndex];
+    const { firstIndex, lastIndex, start, end, spelling, reading } = candidate;
+    const { pos } = tokens[lastIndex];
     const matches = [spelling, reading]
       .flatMap(word => records.get(word) ?? [])
       .filter(record => findPhraseForm(candidate, record, tokens));
@@ -75,7 +74,12 @@ export async function findPhrases(
       const lemma = containsKanji(spelling)
         ? findPhraseForm(candidate, matches[0], tokens)!.spelling
         : spelling;
-      const neighbours = findNeighbours(tokens, firstIndex, lastIndex);
+      // The verb that a grammar pattern attaches to is its nearest neighbour.
+      const neighbours = findNeighbours(
+        tokens,
+        start > tokens[firstIndex].start ? firstIndex + 1 : firstIndex,
+        lastIndex,
+      );
       const query = { lemma, lemmaReading: reading, normalizedSurface: lemma, pos, neighbours };
       const { entries } = await lookUpWord(sql, query);
       const entry = entries.find(({ id }) => matches.some(record => String(record.id) === id));

@@ -1,5 +1,5 @@
 import type { PartOfSpeech } from '../token';
-import { removePotential } from './conjugation/wordClasses';
+import { listVerbsOfStem, removePotential } from './conjugation/wordClasses';
 import { isCaseParticle } from './neighbours';
 import type { WordQuery } from './types';
 
@@ -26,6 +26,8 @@ const AFFIX_PENALTIES: readonly (readonly [pattern: RegExp, penalty: number])[] 
   [/[ー〜~]|[ぁぃぅぇぉっ]+$/g, 5],
   [/^に(?=[一-鿿])|(?<=[一-鿿].*)([はの]|たる)$/g, 6],
 ];
+const HUMBLE_VERB_PATTERN = /^お(.+)する$/;
+const HUMBLE_VERB_PENALTY = 3;
 const DERIVED_VERB_PENALTY = 1.5;
 const FIXED_FORM_PENALTY = -6;
 const NOMINAL_STEM_PENALTY = -5;
@@ -33,9 +35,7 @@ const SURFACE_PENALTY = 5;
 
 /** Whether a bare verb stem stands where a noun would, as にぎり does in 特上にぎり. */
 function isNominalStem({ lemma, normalizedSurface, pos, neighbours: { before, after } }: WordQuery): boolean {
-  const isStem =
-    lemma === `${normalizedSurface}る` ||
-    (lemma.length === normalizedSurface.length && /[いきぎしちびみり]$/.test(normalizedSurface));
+  const isStem = listVerbsOfStem(normalizedSurface).includes(lemma);
   const hasArgument = before.length > 0 && (isCaseParticle(before[0]) || before[0].pos === 'verb');
   const precedesNoun =
     after.length === 0 || /^(noun|number)$/.test(after[0].pos) || /^[のをがは¥(]$/.test(after[0].lemma);
@@ -61,6 +61,20 @@ export function listLemmaVariants(query: WordQuery): LemmaVariant[] {
       pos,
       penalty: DERIVED_VERB_PENALTY,
     });
+  }
+  if (HUMBLE_VERB_PATTERN.test(lemma)) {
+    const [verbs, readings] = [lemma, reading].map(text =>
+      listVerbsOfStem(text.replace(HUMBLE_VERB_PATTERN, '$1')),
+    );
+    variants.push(
+      ...verbs.map((verb, index) => ({
+        lemma: verb,
+        reading: readings[index],
+        surface: surface.slice(1),
+        pos,
+        penalty: HUMBLE_VERB_PENALTY,
+      })),
+    );
   }
   const asWritten = { lemma: surface, reading: '', surface, pos, penalty: SURFACE_PENALTY };
   if (FIXED_FORMS.test(surface)) {

@@ -23,7 +23,7 @@ function toDictEntry(entry: RankedEntry, kanji: readonly KanjiDetails[]): DictEn
     id: `${record.id}.${index + 1}`,
     glosses: sense.glosses,
     pos: [...new Set(sense.pos.flatMap(code => findPosLabel(code) ?? []))],
-    tags: sense.tags.flatMap(code => USAGE_LABELS.get(code) ?? []),
+    tags: sense.tags.filter(code => code !== 'uk').flatMap(code => USAGE_LABELS.get(code) ?? []),
   }));
   const homographs = record.forms.filter(
     other => other.spelling === form.spelling && other.usage !== 'irregular',
@@ -37,6 +37,7 @@ function toDictEntry(entry: RankedEntry, kanji: readonly KanjiDetails[]): DictEn
     kanjiGrades: [...headword].flatMap(
       character => kanji.find(({ literal }) => literal === character)?.grade ?? [],
     ),
+    isUsuallyKana: isUsuallyKana(entry),
     isCommon: record.forms.some(other => other.usage === 'common' && other.reading === form.reading),
   };
 }

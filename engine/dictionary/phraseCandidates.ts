@@ -14,7 +14,7 @@ const MAX_PHRASE_TOKEN_COUNT = 7;
 const PATTERN_START = /(なければ|なくて[はも]?|ない|なきゃ|なくちゃ|ねば|ざる|ずに?|[てで][はも]?)$/;
 /** Sequences that EDICT lists as idioms, but that nearly always have their literal meaning. */
 const LITERAL_SEQUENCES =
-  /^(.れ[はが]|ここに|こと[にで]|ところ[でが]|(とき|時)に|をして|にして|ものを|といい|と(いっ|言っ)[たて]|そのこと|その中|[てで][はも]|ないで?す?か?)$/;
+  /^(.れ[はが]|ここに|こと[にで]|ところ[でが]|(とき|時)に|をして|にして|ものを|といい|と(いっ|言っ)[たて]|そのこと|その中|ある(とき|時)|[てで][はも]|ないで?す?か?)$/;
 
 function toPlainNegative(text: string): string {
   return text

@@ -23,7 +23,7 @@ export interface RankedEntry {
 const USAGE_WEIGHTS = { common: 2, regular: 0, irregular: -2 };
 const READING_WEIGHT = 5;
 const POS_WEIGHT = 6;
-const KANA_SPELLING_WEIGHT = 2.5;
+const KANA_SPELLING_WEIGHTS = { common: 2.5, regular: 1.5, irregular: 0 };
 const EXACT_SCRIPT_WEIGHT = 2;
 const CONJUGATION_WEIGHT = 5;
 const GLOSS_OVERLAP_WEIGHT = 1;
@@ -54,7 +54,7 @@ function scoreEntry(entry: RankedEntry, { features, glossWords }: RankingContext
   const { record, variant, form, conjugation, senses } = entry;
   const isUsualSpelling = isUsuallyKana(entry) && form.reading === variant.lemma;
   const homophoneScore =
-    sumWeights(record.kanaWeights, features) + (isUsualSpelling ? KANA_SPELLING_WEIGHT : 0);
+    sumWeights(record.kanaWeights, features) + (isUsualSpelling ? KANA_SPELLING_WEIGHTS[form.usage] : 0);
   return (
     scoreForm(form, variant) -
     variant.penalty +
@@ -77,6 +77,14 @@ function sortByScore<Item>(items: readonly Item[], computeScore: (item: Item) =>
     .map(({ item }) => item);
 }
 
+/** いります can only be a form of 要る, however much more frequent 居る is. */
+function removeMisconjugated(entries: readonly RankedEntry[]): RankedEntry[] {
+  const fittingEntries = entries.filter(entry => entry.conjugation !== null && entry.form.usage === 'common');
+  return entries.filter(
+    entry => entry.conjugation !== null || !fittingEntries.some(other => other.variant === entry.variant),
+  );
+}
+
 /** Returns the entries that `query` may refer to, best first, each with its senses ranked. */
 export async function rankEntries(sql: SqlQuery, query: WordQuery): Promise<RankedEntry[]> {
   const { before, after } = query.neighbours;
@@ -84,14 +92,19 @@ export async function rankEntries(sql: SqlQuery, query: WordQuery): Promise<Rank
     .filter(word => word.pos === 'noun' && word.lemma !== query.lemma)
     .map(word => word.lemma);
   const variants = listLemmaVariants(query);
-  const records = await findRecords(sql, [...variants.map(variant => variant.lemma), ...contextLemmas]);
+  const features = listContextFeatures(query);
+  const records = await findRecords(
+    sql,
+    [...variants.map(variant => variant.lemma), ...contextLemmas],
+    features,
+  );
   const glossWords = new Set(
     contextLemmas
       .flatMap(lemma => records.get(lemma) ?? [])
       .filter(record => record.forms[0].usage === 'common')
       .flatMap(record => listGlossWords(record.senses[0].glosses.map(gloss => gloss.replace(/\(.*\)/, '')))),
   );
-  const context = { query, features: listContextFeatures(query), glossWords };
+  const context = { query, features, glossWords };
   const entries = variants.flatMap(variant =>
     (records.get(variant.lemma) ?? []).map(record => {
       const wordClasses = listWordClasses(
@@ -107,7 +120,7 @@ export async function rankEntries(sql: SqlQuery, query: WordQuery): Promise<Rank
       };
     }),
   );
-  return sortByScore(entries, entry => scoreEntry(entry, context)).filter(
+  return sortByScore(removeMisconjugated(entries), entry => scoreEntry(entry, context)).filter(
     (entry, index, ranked) => ranked.findIndex(other => other.record.id === entry.record.id) === index,
   );
 }

@@ -48,8 +48,19 @@ export function encodeWeights(weights: ReadonlyMap<string, number>): string {
   return [...weights].map(([feature, weight]) => `${feature}=${weight}`).join(' ');
 }
 
-export function decodeWeights(text: string): Map<string, number> {
-  return new Map([...text.matchAll(/(\S+)=(\S+)/g)].map(([, feature, weight]) => [feature, Number(weight)]));
+/** Decodes only `features`, because a particle has thousands of weights and a lookup needs few. */
+export function decodeWeights(text: string, features: readonly string[]): Map<string, number> {
+  const paddedText = ` ${text} `;
+  const weights = new Map<string, number>();
+  for (const feature of text === '' ? [] : features) {
+    const key = ` ${feature}=`;
+    const keyStart = paddedText.indexOf(key);
+    if (keyStart >= 0) {
+      const valueStart = keyStart + key.length;
+      weights.set(feature, Number(paddedText.slice(valueStart, paddedText.indexOf(' ', valueStart))));
+    }
+  }
+  return weights;
 }
 
 export function encodeForms(forms: readonly FormRecord[]): string {
@@ -84,11 +95,11 @@ export function encodeSenses(senses: readonly SenseRecord[]): string {
   );
 }
 
-export function decodeSenses(text: string): SenseRecord[] {
+export function decodeSenses(text: string, features: readonly string[]): SenseRecord[] {
   return decodeRows(text).map(([glosses, pos = '', tags = '', weights = '']) => ({
     glosses: decodeList(glosses),
     pos: decodeList(pos),
     tags: decodeList(tags),
-    weights: decodeWeights(weights),
+    weights: decodeWeights(weights, features),
   }));
 }

@@ -10,6 +10,8 @@ const MAX_MEANING_COUNT = 6;
 /** の and と join the nouns of a dish; any other particle belongs to a sentence. */
 const LINKING_PARTICLE_PATTERN = /^[のと]$/;
 const SENTENCE_PUNCTUATION_PATTERN = /[。!?]/;
+/** What English menus say, where EDICT lists another gloss first. */
+const MENU_GLOSSES = ['draft beer', 'shrimp', 'including', 'squid'];
 const HONORIFIC_PATTERN = /^[おご御]$/;
 
 function isSentenceWord({ token, conjugation }: WordDetails, isLastWord: boolean): boolean {
@@ -20,9 +22,10 @@ function isSentenceWord({ token, conjugation }: WordDetails, isLastWord: boolean
   );
 }
 
-/** Returns the first gloss without its notes. */
+/** Returns one gloss without its notes. */
 function formatMeaning({ entry }: WordMatch): string {
-  const [gloss] = entry.senses[0].glosses;
+  const [{ glosses }] = entry.senses;
+  const gloss = glosses.find(text => MENU_GLOSSES.includes(text)) ?? glosses[0];
   return gloss.replace(/\s*\((?:[^()]|\([^()]*\))*\)|, esp\..*/g, '').trim() || gloss;
 }
 

@@ -26,6 +26,7 @@ export interface DictEntry {
   /** The school grade of each kanji in `headword`, on the scale of `Token.kanjiGrade`. */
   kanjiGrades: number[];
   isCommon: boolean;
+  isUsuallyKana: boolean;
 }
 
 export type Neighbour = Pick<Token, 'lemma' | 'pos' | 'normalizedSurface'>;

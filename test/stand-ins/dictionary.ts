@@ -7,7 +7,16 @@ function createEntry(headword: string, reading: string, pos: string, meanings: s
     pos: [pos],
     tags: [],
   }));
-  return { id: headword, headword, readings: [reading], pos: [pos], senses, kanjiGrades: [], isCommon: true };
+  return {
+    id: headword,
+    headword,
+    readings: [reading],
+    pos: [pos],
+    senses,
+    kanjiGrades: [],
+    isCommon: true,
+    isUsuallyKana: false,
+  };
 }
 
 const ENTRIES = [

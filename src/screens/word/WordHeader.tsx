@@ -16,13 +16,14 @@ interface WordHeaderProps {
 
 const MAX_HEADLINE_LENGTH = 8;
 
-function listBadgeLabels({ match, isName, conjugation }: WordDetails): string[] {
+function listBadgeLabels({ token, match, isName, conjugation }: WordDetails): string[] {
   const entry = isName ? undefined : match?.entry;
   return [
     ...new Set([
       ...(entry?.pos ?? []),
       ...conjugation.map(step => step.label),
       ...(entry?.isCommon ? ['common'] : []),
+      ...(entry?.isUsuallyKana && token.hasKanji ? ['usually in kana'] : []),
     ]),
   ];
 }

@@ -20,7 +20,7 @@ export function WordMeaning({ details }: { details: WordDetails }): ReactElement
             <Headword entry={match.entry} />
           </WordProperty>
           <WordSection>
-            {isName && <InlineMessage message="Probably a name here. As an ordinary word, it means:" />}
+            {isName && <InlineMessage message="Probably a name here. Otherwise it means:" />}
             <SenseList key={match.entry.id} entry={match.entry} markedSenseId={token.senseId} />
           </WordSection>
         </>

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { decodeWeights, type EntryRecord, type SenseRecord } from '../../../engine/dictionary/records';
+import type { EntryRecord, SenseRecord } from '../../../engine/dictionary/records';
 import { groupBy } from '../../lexicon/groupBy';
 import { DATA_DIRECTORY } from '../../paths';
 import { computeGlossSimilarity, SAME_SENSE_SIMILARITY } from './glossSimilarity';
@@ -43,10 +43,10 @@ export function findSense(senses: readonly SenseRecord[], glossKey: string): Sen
 
 /** In `encodedWeights`, `-2:壁|絵=3` stands for `-2:壁=3 -2:絵=3`. */
 function addWeights(weights: Map<string, number>, encodedWeights: string): void {
-  for (const [features, weight] of decodeWeights(encodedWeights)) {
+  for (const [, features, weight] of encodedWeights.matchAll(/(\S+)=(\S+)/g)) {
     const kind = features.slice(0, features.indexOf(':') + 1);
     for (const value of features.slice(kind.length).split('|')) {
-      weights.set(kind + value, Number((weight + (weights.get(kind + value) ?? 0)).toFixed(1)));
+      weights.set(kind + value, Number((Number(weight) + (weights.get(kind + value) ?? 0)).toFixed(1)));
     }
   }
 }
