@@ -39,10 +39,13 @@ export function SpeechSettings(): ReactElement {
       <FormRow label="Rate">
         <View className="grow basis-56 flex-row items-center gap-2">
           <Slider
-            aria-label="Speech rate"
-            aria-valuemin={MIN_SPEECH_RATE * 100}
-            aria-valuemax={MAX_SPEECH_RATE * 100}
-            aria-valuenow={Math.round(speechRate * 100)}
+            accessibilityLabel="Speech rate"
+            // Android requires integers, so the range is in percent.
+            accessibilityValue={{
+              min: MIN_SPEECH_RATE * 100,
+              max: MAX_SPEECH_RATE * 100,
+              now: Math.round(speechRate * 100),
+            }}
             minimumValue={MIN_SPEECH_RATE}
             maximumValue={MAX_SPEECH_RATE}
             step={RATE_STEP}

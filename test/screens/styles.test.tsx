@@ -8,7 +8,7 @@ import { pressButton, renderApp, renderPassage } from './support/renderApp';
 
 const css = execFileSync(
   process.execPath,
-  [require.resolve('tailwindcss/lib/cli.js'), '--input', 'global.css'],
+  [require.resolve('tailwindcss/lib/cli.js'), '--input', 'global.css', '--no-autoprefixer'],
   {
     env: { ...process.env, NATIVEWIND_OS: Platform.OS },
     encoding: 'utf8',

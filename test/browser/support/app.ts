@@ -37,6 +37,12 @@ function writeSwitches({ prefix, switches, shouldOverwrite }) {
   }
 }
 
+function seedStorage(entries) {
+  if (localStorage.length === 0) {
+    entries.forEach(([key, value]) => localStorage.setItem(key, value));
+  }
+}
+
 export function setSwitches(page: Page, switches: Partial<Switches>) {
   return page.evaluate(writeSwitches, { prefix: SWITCH_KEY_PREFIX, switches, shouldOverwrite: true });
 }
@@ -62,19 +68,17 @@ export async function openApp({
   preparePage,
   ...contextOptions
 }: AppOptions = {}) {
-  const url = new URL(previewUrl);
-  const localStorage = Array.from(storedValues, ([name, value]) => ({ name, value }));
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     permissions: ['clipboard-read', 'clipboard-write'],
-    storageState: { cookies: [], origins: [{ origin: url.origin, localStorage }] },
     ...contextOptions,
   });
   const page = await context.newPage();
   page.on('pageerror', error => pageErrors.push(error));
   await page.addInitScript(writeSwitches, { prefix: SWITCH_KEY_PREFIX, switches, shouldOverwrite: false });
+  await page.addInitScript(seedStorage, [...storedValues]);
   await preparePage?.(page);
-  await page.goto(url.href);
+  await page.goto(previewUrl);
   await getButton(page, 'Paste').waitFor();
   return page;
 }
