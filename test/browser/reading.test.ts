@@ -45,7 +45,7 @@ test('Acceptance check 3: Context reading', async () => {
 test('Acceptance check 12: Length limit', async () => {
   const text = '新しい本を読みます。'.repeat(600);
   const page = await openPassage(text);
-  expect(await findText(page, /was cut/)).toBe('This text was cut to its first 5,000 characters.');
+  expect(await findText(page, /was cut/)).toBe('Text was cut to 5,000 characters');
   expect(await copyPassage(page)).toBe(text.slice(0, 5000));
 });
 

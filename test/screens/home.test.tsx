@@ -49,6 +49,12 @@ test('typed text over the limit gets an inline error and a disabled Read button'
   expect(screen.getByRole('button', { name: 'Read' })).toBeDisabled();
 });
 
+test('a very large paste after typed text is truncated instead of staying in the field', async () => {
+  await renderApp();
+  await enterText('あ', 'あ'.repeat(1_000_000));
+  expect(screen.getByText('Text was cut to 5,000 characters')).toBeOnTheScreen();
+});
+
 test('the field is cleared once its text is in History', async () => {
   await renderApp();
   await enterText('本');

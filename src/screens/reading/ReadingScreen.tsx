@@ -19,7 +19,7 @@ import { ReadingSettingsSheet } from '../settings/ReadingSettingsSheet';
 import { PassageReader } from './PassageReader';
 import { usePassageAnalysis } from './usePassageAnalysis';
 
-const TRUNCATION_NOTICE = `This text was cut to its first ${formatCount(MAX_PASSAGE_LENGTH)} characters.`;
+const TRUNCATION_NOTICE = `Text was cut to ${formatCount(MAX_PASSAGE_LENGTH)} characters`;
 const BACK_LINK_LABELS: Partial<Record<keyof RouteParams, string>> = {
   Photo: 'Back to photo',
   History: 'Back to History',
