@@ -8,7 +8,8 @@ import { importAppSettings } from './appSettings';
 
 async function fetchLexicon(): Promise<ArrayBuffer> {
   const response = await fetch(browser.runtime.getURL('/lexicon.bin'));
-  return response.arrayBuffer();
+  // `response.arrayBuffer()` buffers the body first, which doubles the lexicon's memory footprint.
+  return (await response.blob()).arrayBuffer();
 }
 
 const analyzer = createLazyAnalyzer(fetchLexicon, browser.runtime.getManifest().version);

@@ -3,7 +3,7 @@ soegana-text,
 soegana-text > ruby,
 soegana-text > ruby > rt,
 soegana-text > ruby > rt::before {
-  all: unset !important;
+  all: revert !important;
 }
 
 /* Pointer events keep the page's own element as their target. */
@@ -12,12 +12,10 @@ soegana-text {
 }
 
 soegana-text > ruby {
-  display: ruby !important;
   ruby-align: center !important;
 }
 
 soegana-text > ruby > rt {
-  display: ruby-text !important;
   font-size: 50% !important;
   font-weight: normal !important;
   letter-spacing: 0 !important;
@@ -30,4 +28,18 @@ soegana-text > ruby > rt {
 /* Generated content is absent from `textContent`, selections, copied text and find in page. */
 soegana-text > ruby > rt::before {
   content: attr(data-reading) !important;
+}
+
+/*
+ * Chromium lays out a whole document again when it gets its first ruby or emphasis mark. This mark
+ * applies to no text, but it is present for the page's own first layout and so avoids the second.
+ */
+:where(:root:lang(ja)) {
+  text-emphasis-style: dot;
+}
+
+:where(:root:lang(ja) > *),
+:where(:root:lang(ja))::before,
+:where(:root:lang(ja))::after {
+  text-emphasis-style: none;
 }

@@ -11,8 +11,14 @@ interface Annotation {
   run: TextRun;
   parent: Node | null;
   wrapper: Element;
-  /** The wrapper's current children for each segment of `run`, and the spans they were built from. */
-  renderings: { nodes: ChildNode[]; spans: readonly RubySpan[] }[];
+  renderings: Rendering[];
+}
+
+/** The children of a wrapper that display `segment` with `spans`. */
+interface Rendering {
+  segment: Segment;
+  spans: readonly RubySpan[];
+  nodes: ChildNode[];
 }
 
 /** Tracks the annotated text runs of one document, and adds and removes their wrappers. */
@@ -65,6 +71,10 @@ export class AnnotationRegistry {
     if (!run.nodes[0].isConnected || !isSameRun(run, this.readRun(run.nodes[0]))) {
       return;
     }
+    // A host that assigns its slots manually would not display the wrapper.
+    if (run.nodes[0].parentElement?.shadowRoot?.slotAssignment === 'manual') {
+      return;
+    }
     const existing = this.annotationsByNode.get(run.nodes[0]);
     if (JSON.stringify(spans) === JSON.stringify(existing?.renderings[segment.index].spans ?? [])) {
       return;
@@ -74,10 +84,17 @@ export class AnnotationRegistry {
     const nodes = createRubyNodes(run.text, segment, spans);
     previousNodes[0].before(...nodes);
     previousNodes.forEach(node => node.remove());
-    renderings[segment.index] = { nodes, spans };
+    renderings[segment.index] = { segment, spans, nodes };
     if (renderings.every(rendering => rendering.spans.length === 0)) {
       this.restoreNode(run.nodes[0]);
     }
+  }
+
+  /** Returns the renderings of every run that `range` touches. */
+  listRenderings(range: Range): Rendering[] {
+    return [...this.annotations]
+      .filter(annotation => range.intersectsNode(annotation.wrapper))
+      .flatMap(annotation => annotation.renderings);
   }
 
   /** Restores the run that `node`, a text node or a wrapper, belongs to. */
@@ -117,8 +134,9 @@ export class AnnotationRegistry {
 
   private createAnnotation(run: TextRun): Annotation {
     const renderings = splitIntoSegments(run).map(segment => ({
-      nodes: createRubyNodes(run.text, segment, []),
+      segment,
       spans: [],
+      nodes: createRubyNodes(run.text, segment, []),
     }));
     const wrapper = createWrapper(renderings.flatMap(rendering => rendering.nodes));
     run.nodes[run.nodes.length - 1].after(wrapper);

@@ -1,4 +1,5 @@
 import { isShadowRoot } from './nodeTypes';
+import { isWrapper } from './wrapper';
 
 const EXCLUDED_SELECTOR = [
   'head, title, script, style, noscript, iframe, object, canvas, audio, video, svg, math, rt, rp',
@@ -30,12 +31,14 @@ export function isInExcludedSubtree(element: Element): boolean {
   return isShadowRoot(root) && isInExcludedSubtree(root.host);
 }
 
+/** A wrapper counts as inline even where a flex or grid parent makes its `display` block. */
 export function isInline(element: Element): boolean {
-  return INLINE_DISPLAY_VALUES.has(getComputedStyle(element).display);
+  return isWrapper(element) || INLINE_DISPLAY_VALUES.has(getComputedStyle(element).display);
 }
 
-/** Returns the nearest inclusive ancestor of `element` that is not inline. */
-export function findBlock(element: Element): Element {
+/** Returns the nearest inclusive ancestor element of `node` that is not inline. */
+export function findBlock(node: Element | ShadowRoot): Element {
+  const element = isShadowRoot(node) ? node.host : node;
   const parent = getComposedParent(element);
   return parent !== null && isInline(element) ? findBlock(parent) : element;
 }

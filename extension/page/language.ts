@@ -17,11 +17,8 @@ export function isJapanesePage({ languageTag, text, wasJapanese }: LanguageEvide
   const kanaCount = letters.filter(containsKana).length;
   const kanjiCount = letters.filter(containsKanji).length;
   const japaneseCount = kanaCount + kanjiCount;
-  if (japaneseCount === 0) {
-    return false;
-  }
   if (/^ja($|[-_])/i.test(languageTag)) {
     return kanaCount > 0 || kanjiCount <= MAX_KANJI_WITHOUT_KANA;
   }
-  return kanaCount / japaneseCount >= MIN_KANA_SHARE && (wasJapanese || japaneseCount > letters.length / 2);
+  return kanaCount > japaneseCount * MIN_KANA_SHARE && (wasJapanese || japaneseCount > letters.length / 2);
 }

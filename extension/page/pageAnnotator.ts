@@ -6,7 +6,7 @@ import { findBlock, isInExcludedSubtree } from './elements';
 import { isElement, isShadowRoot, isText } from './nodeTypes';
 import { ParagraphQueue } from './paragraphQueue';
 import { distributeSpans, type Paragraph } from './paragraphs';
-import { preserveSelection } from './selection';
+import { getSelectedRange, preserveSelection } from './selection';
 import { adoptRubyStyles } from './shadowStyles';
 import { SubtreeScanner } from './subtreeScanner';
 import { VolatileTextTracker } from './volatileTextTracker';
@@ -20,6 +20,8 @@ const OBSERVER_OPTIONS: MutationObserverInit = {
 };
 const SCROLL_THROTTLE_MS = 100;
 const RESTORE_BATCH_LENGTH = 2000;
+/** A copied selection of more segments gets its ruby back in batches, not before the next paint. */
+const MAX_SEGMENTS_PER_FRAME = 30;
 
 /** Keeps the ruby of one document in step with its text, in short tasks. */
 export class PageAnnotator {
@@ -27,16 +29,14 @@ export class PageAnnotator {
   private readonly queue = new ParagraphQueue(this.registry, () => this.scheduleStep());
   private readonly volatileText = new VolatileTextTracker(parent => this.markChanged(parent));
   private readonly observer = new MutationObserver(records => this.handleMutations(records));
-  private readonly scanner = new SubtreeScanner(
-    {
-      onKanjiText: parent => this.enqueueParent(parent, false),
-      onWrapper: wrapper => this.checkWrapper(wrapper),
-      onShadowRoot: root => this.observer.observe(root, OBSERVER_OPTIONS),
-    },
-    () => this.scheduleStep(),
-  );
+  private readonly scanner = new SubtreeScanner({
+    onKanjiText: parent => this.queue.addBlock(findBlock(parent)),
+    onWrapper: wrapper => this.checkWrapper(wrapper),
+    onShadowRoot: root => this.observer.observe(root, OBSERVER_OPTIONS),
+    onUpgrade: element => this.markChanged(element),
+  });
   /** Nodes whose text changed. Finding their blocks computes styles, so it waits for the next step. */
-  private readonly changedParents = new Set<Node>();
+  private readonly changedParents = new Set<Element | ShadowRoot>();
   /** Null while furigana are off. */
   private settings: FuriganaSettings | null = null;
   private isStepPending = false;
@@ -51,7 +51,10 @@ export class PageAnnotator {
     this.settings = settings;
     this.observer.observe(document, OBSERVER_OPTIONS);
     document.addEventListener('scroll', this.handleScroll, { capture: true, passive: true });
+    window.addEventListener('copy', this.handleCopy, { capture: true });
+    this.queue.clear();
     this.scanner.addSubtree(document.documentElement);
+    this.scheduleStep();
   }
 
   /** Restores the page's markup. Mutations are still handled until the last run is restored. */
@@ -64,6 +67,27 @@ export class PageAnnotator {
 
   /** Intersection entries do not report scrolling within one tall block. */
   private readonly handleScroll = (): void => this.scheduleStep(SCROLL_THROTTLE_MS);
+
+  /** Gives the clipboard the page's own markup by restoring the selected runs until the next frame. */
+  private readonly handleCopy = (): void => {
+    const { settings } = this;
+    const range = getSelectedRange();
+    if (range === null || settings === null) {
+      return;
+    }
+    const renderings = this.registry.listRenderings(range);
+    const textNodes = renderings.map(({ segment }) => segment.run.nodes[0]);
+    this.mutatePage(() => textNodes.forEach(node => this.registry.restoreNode(node)));
+    requestAnimationFrame(() => {
+      if (settings === this.settings && renderings.length <= MAX_SEGMENTS_PER_FRAME) {
+        this.mutatePage(() =>
+          renderings.forEach(({ segment, spans }) => this.registry.renderSegment(segment, spans)),
+        );
+      } else {
+        textNodes.forEach(node => this.markChanged(node.parentNode));
+      }
+    });
+  };
 
   private scheduleStep(delay = 0): void {
     if (!this.isStepPending) {
@@ -79,7 +103,11 @@ export class PageAnnotator {
       return;
     }
     this.mutatePage(() => this.scanner.scanSlice());
-    this.changedParents.forEach(parent => this.enqueueParent(parent, true));
+    for (const parent of this.changedParents) {
+      if (parent.isConnected) {
+        this.queue.addChangedBlock(findBlock(parent));
+      }
+    }
     this.changedParents.clear();
     const batch = this.queue.takeBatch();
     if (batch.length > 0) {
@@ -103,6 +131,7 @@ export class PageAnnotator {
     }
     this.observer.disconnect();
     document.removeEventListener('scroll', this.handleScroll, { capture: true });
+    window.removeEventListener('copy', this.handleCopy, { capture: true });
     this.scanner.clear();
     this.queue.clear();
     this.changedParents.clear();
@@ -171,16 +200,9 @@ export class PageAnnotator {
   }
 
   private markChanged(parent: Node | null): void {
-    if (parent !== null) {
+    if (isElement(parent) || isShadowRoot(parent)) {
       this.changedParents.add(parent);
       this.scheduleStep();
-    }
-  }
-
-  private enqueueParent(parent: Node | null, isLikelyVisible: boolean): void {
-    const element = isShadowRoot(parent) ? parent.host : parent;
-    if (isElement(element) && element.isConnected) {
-      this.queue.addBlock(findBlock(element), isLikelyVisible);
     }
   }
 
@@ -190,9 +212,11 @@ export class PageAnnotator {
       // A copy that the page made with `cloneNode` or `innerHTML`.
       const hasEmptiedNode = isText(previousSibling) && previousSibling.length === 0;
       unwrapInto(wrapper, hasEmptiedNode ? previousSibling : new Text());
+      this.markChanged(parentNode);
     } else if (isInExcludedSubtree(wrapper)) {
       this.registry.restoreNode(wrapper);
+    } else {
+      this.queue.addBlock(findBlock(wrapper));
     }
-    this.enqueueParent(parentNode, false);
   }
 }

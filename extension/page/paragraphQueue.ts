@@ -7,6 +7,8 @@ const BATCH_LENGTH = 500;
 const LOOKAHEAD_VIEWPORTS = 2;
 /** Text farther away is annotated only while fewer than this many characters are. */
 const EAGER_LENGTH = 20_000;
+/** Exceeded by a book that is one element with line breaks. */
+const LONG_BLOCK_PARAGRAPH_COUNT = 200;
 
 interface QueueEntry {
   block: Element;
@@ -52,13 +54,18 @@ export class ParagraphQueue {
     );
   }
 
-  /** Queues all of `block`. `isLikelyVisible` skips the wait for its first intersection entry. */
-  addBlock(block: Element, isLikelyVisible: boolean): void {
-    this.pendingBlocks.set(block, null);
-    this.observer.observe(block);
-    if (isLikelyVisible) {
-      this.nearbyBlocks.add(block);
+  addBlock(block: Element): void {
+    if (!this.pendingBlocks.has(block)) {
+      this.pendingBlocks.set(block, null);
+      this.observer.observe(block);
     }
+  }
+
+  /** Queues all of `block` anew, without the frame's delay of its first intersection entry. */
+  addChangedBlock(block: Element): void {
+    this.pendingBlocks.delete(block);
+    this.addBlock(block);
+    this.nearbyBlocks.add(block);
   }
 
   removeDetachedBlocks(): void {
@@ -94,25 +101,43 @@ export class ParagraphQueue {
   }
 
   private *iterateByPriority(): Generator<QueueEntry> {
-    yield* [...this.iterateEntries(this.nearbyBlocks)]
+    yield* [...this.nearbyBlocks]
+      .flatMap(block => this.narrowToViewport(this.listEntries(block)))
       .map(entry => ({ ...entry, distance: this.measureDistance(entry.paragraph) }))
       .filter(({ distance }) => distance <= LOOKAHEAD_VIEWPORTS)
       .sort((left, right) => left.distance - right.distance);
-    if (this.registry.textLength < EAGER_LENGTH) {
-      yield* this.iterateEntries(this.pendingBlocks.keys());
+    if (this.registry.textLength >= EAGER_LENGTH) {
+      return;
+    }
+    for (const block of this.pendingBlocks.keys()) {
+      const entries = this.listEntries(block);
+      // Each change to a block lays all of it out again, so a long block is never done eagerly.
+      if (entries.length <= LONG_BLOCK_PARAGRAPH_COUNT) {
+        yield* entries;
+      }
     }
   }
 
-  private *iterateEntries(blocks: Iterable<Element>): Generator<QueueEntry> {
-    for (const block of blocks) {
-      const paragraphs = this.getParagraphs(block);
-      if (paragraphs.size === 0) {
-        this.removeBlock(block);
-      }
-      for (const paragraph of paragraphs) {
-        yield { block, paragraph };
-      }
+  /** Also dequeues `block` if it has no paragraphs. */
+  private listEntries(block: Element): QueueEntry[] {
+    const paragraphs = this.getParagraphs(block);
+    if (paragraphs.size === 0) {
+      this.removeBlock(block);
     }
+    return [...paragraphs].map(paragraph => ({ block, paragraph }));
+  }
+
+  /** Samples the `entries` of a long block, and keeps those around the sample nearest to the viewport. */
+  private narrowToViewport(entries: QueueEntry[]): QueueEntry[] {
+    if (entries.length <= LONG_BLOCK_PARAGRAPH_COUNT) {
+      return entries;
+    }
+    const stride = Math.ceil(Math.sqrt(entries.length));
+    const distances = entries
+      .filter((_, index) => index % stride === 0)
+      .map(entry => this.measureDistance(entry.paragraph));
+    const nearestIndex = stride * distances.indexOf(Math.min(...distances));
+    return entries.slice(Math.max(0, nearestIndex - stride), nearestIndex + stride);
   }
 
   private getParagraphs(block: Element): Set<Paragraph> {

@@ -17,44 +17,34 @@ function listTextNodes(root: Node): Text[] {
  * Returns a function that finds the same text position after ruby is added or removed. The position
  * is kept as an offset into the text of the page's own element, which annotation never changes.
  */
-function saveBoundaryPoint([node, offset]: BoundaryPoint): (() => BoundaryPoint) | null {
-  const container = (findEnclosingWrapper(node) ?? (isText(node) ? node : null))?.parentNode;
-  if (!container) {
-    return null;
-  }
+function saveBoundaryPoint(node: Node, offset: number): () => BoundaryPoint {
+  const replaceableNode = findEnclosingWrapper(node) ?? (isText(node) ? node : null);
+  const container = replaceableNode?.parentNode ?? node;
   const range = new Range();
   range.setStart(container, 0);
   range.setEnd(node, offset);
   const textOffset = range.toString().length;
-  return () => findBoundaryPoint(listTextNodes(container), textOffset);
+  return () => (textOffset === 0 ? [container, 0] : findBoundaryPoint(listTextNodes(container), textOffset));
 }
 
-function getBoundaryPoints({ anchorNode, anchorOffset, focusNode, focusOffset }: Selection): BoundaryPoint[] {
-  return anchorNode && focusNode
-    ? [
-        [anchorNode, anchorOffset],
-        [focusNode, focusOffset],
-      ]
-    : [];
+/** Returns the user's selection, unless it is empty. */
+export function getSelectedRange(): Range | null {
+  const selection = document.getSelection();
+  return selection?.isCollapsed === false ? selection.getRangeAt(0) : null;
 }
 
 /** Runs `mutate`, then reselects the same text if it displaced an end of the user's selection. */
 export function preserveSelection(mutate: () => void): void {
   const selection = document.getSelection();
-  if (selection?.type !== 'Range') {
+  const selectedText = getSelectedRange()?.toString();
+  if (!selectedText || !selection?.anchorNode || !selection.focusNode) {
     mutate();
     return;
   }
-  const pointsBefore = getBoundaryPoints(selection);
-  const savedPoints = pointsBefore.map(saveBoundaryPoint);
+  const findAnchor = saveBoundaryPoint(selection.anchorNode, selection.anchorOffset);
+  const findFocus = saveBoundaryPoint(selection.focusNode, selection.focusOffset);
   mutate();
-  const pointsAfter = getBoundaryPoints(selection);
-  const isDisplaced = pointsAfter.some(
-    ([node, offset], index) =>
-      savedPoints[index] && (node !== pointsBefore[index][0] || offset !== pointsBefore[index][1]),
-  );
-  if (isDisplaced) {
-    const [anchor, focus] = pointsAfter.map((point, index) => savedPoints[index]?.() ?? point);
-    selection.setBaseAndExtent(...anchor, ...focus);
+  if (getSelectedRange()?.toString() !== selectedText) {
+    selection.setBaseAndExtent(...findAnchor(), ...findFocus());
   }
 }

@@ -10,6 +10,8 @@ interface ScanListener {
   onKanjiText(parent: Element | ShadowRoot): void;
   onWrapper(wrapper: Element): void;
   onShadowRoot(root: ShadowRoot): void;
+  /** A custom element was defined after its scan, and is queued for another. */
+  onUpgrade(element: Element): void;
 }
 
 /** Walks subtrees in document order, open shadow roots included, one time slice per call. */
@@ -20,10 +22,7 @@ export class SubtreeScanner {
   private readonly undefinedElements = new Set<Element>();
   private pollTimer: number | undefined;
 
-  constructor(
-    private readonly listener: ScanListener,
-    private readonly onSubtreeAdded: () => void,
-  ) {}
+  constructor(private readonly listener: ScanListener) {}
 
   get isFinished(): boolean {
     return this.stack.length === 0;
@@ -31,7 +30,6 @@ export class SubtreeScanner {
 
   addSubtree(root: Element): void {
     this.stack.push(root);
-    this.onSubtreeAdded();
   }
 
   clear(): void {
@@ -80,6 +78,7 @@ export class SubtreeScanner {
       if (!element.isConnected || element.matches(':defined')) {
         this.undefinedElements.delete(element);
         this.addSubtree(element);
+        this.listener.onUpgrade(element);
       }
     }
     if (this.undefinedElements.size === 0) {

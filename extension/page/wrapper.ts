@@ -15,6 +15,8 @@ export function createWrapper(children: Node[]): Element {
 function createRubyElement(base: string, reading: string): Element {
   const rubyText = document.createElement('rt');
   rubyText.dataset.reading = reading;
+  // Keeps the accessible names of links and buttons as the page wrote them.
+  rubyText.ariaHidden = 'true';
   const ruby = document.createElement('ruby');
   ruby.append(base, rubyText);
   return ruby;

@@ -60,7 +60,7 @@
           </div>
         </dl>
         <p class="preview" id="preview" lang="ja"></p>
-        <p class="note" id="app-settings-note">To change these, open Settings in the Soegana app.</p>
+        <p class="note" id="app-settings-note">Change these in the Soegana app.</p>
       </section>
     </main>
 
