@@ -1,1 +1,1 @@
-export default async function buildExtension() {}
+export { runExtensionBuild as default } from '../../tools/extension/runBuild';

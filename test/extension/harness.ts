@@ -1,0 +1,82 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+import type { Locator, Page } from 'playwright-core';
+import { launchExtensionBrowser, type ExtensionBrowser } from '../../tools/extension/extensionBrowser';
+
+const POLL_INTERVAL_MS = 25;
+const POLL_TIMEOUT_MS = 30_000;
+
+export const SENTENCE = '今日は新しい本を読みます。';
+export const ANNOTATED_SENTENCE = '[今日|きょう]は[新|あたら]しい[本|ほん]を[読|よ]みます。';
+export const NEWS_PAGE = readFileSync(join(__dirname, 'pages', 'news.html'), 'utf8');
+
+export function createHtml(body: string, lang = 'ja') {
+  return `<!doctype html><html lang="${lang}"><body>${body}</body></html>`;
+}
+
+/**
+ * Launches one browser for the test file. After each test it fails on any uncaught page error,
+ * closes the pages and clears the extension's storage.
+ */
+export function setUpBrowser(packageDirectory?: string) {
+  const pageErrors: string[] = [];
+  const browser = {
+    async openPage(html: string, serveOptions?) {
+      const page = await browser.context.newPage();
+      await page.goto(browser.serveResource(html, serveOptions));
+      return page;
+    },
+  } as ExtensionBrowser & { openPage(html: string, serveOptions?): Promise<Page> };
+
+  beforeAll(async () => {
+    Object.assign(browser, await launchExtensionBrowser(packageDirectory));
+    browser.context.on('weberror', webError => pageErrors.push(webError.error().message));
+  });
+
+  afterEach(async () => {
+    const [initialPage, ...testPages] = browser.context.pages();
+    await Promise.all(testPages.map(page => page.close()));
+    await initialPage.goto(`${browser.extensionOrigin}/manifest.json`);
+    await initialPage.evaluate(() => chrome.storage.local.clear());
+    expect(pageErrors.splice(0)).toEqual([]);
+  });
+
+  afterAll(() => browser.close());
+  return browser;
+}
+
+/** Polls `readValue` until it equals `expected`, and fails with the last value on timeout. */
+export async function waitForValue<Value>(readValue: () => Value | Promise<Value>, expected: Value) {
+  const deadline = Date.now() + POLL_TIMEOUT_MS;
+  let value = await readValue();
+  while (!isDeepStrictEqual(value, expected) && Date.now() < deadline) {
+    await setTimeout(POLL_INTERVAL_MS);
+    value = await readValue();
+  }
+  expect(value).toEqual(expected);
+}
+
+/** Returns the element's text with each ruby that the extension displays written as `[base|reading]`. */
+export function readAnnotatedText(locator: Locator) {
+  return locator.evaluate(function formatNode(node) {
+    const text = node.nodeType === Node.TEXT_NODE ? node.data : [...node.childNodes].map(formatNode).join('');
+    const isAddedRuby = node.localName === 'ruby' && node.lastElementChild.dataset.reading;
+    return isAddedRuby
+      ? `[${text}|${getComputedStyle(node.lastElementChild, '::before').content.slice(1, -1)}]`
+      : text;
+  });
+}
+
+export function waitForText(locator: Locator, expected: string) {
+  return waitForValue(() => readAnnotatedText(locator), expected);
+}
+
+export function getSiteSwitch(popup: Page) {
+  return popup.getByRole('switch', { name: 'Furigana on this site' });
+}
+
+export function readStatus(popup: Page) {
+  return popup.getByRole('status').locator('p').first().textContent();
+}
