@@ -1,4 +1,4 @@
-import { basename } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { LEXICON_PATH } from '../../../tools/paths';
 import { findCaptures, listFiles, readJson, readXml } from './projectFiles';
 
@@ -19,6 +19,12 @@ function listResourceNames() {
       findCaptures(path, new RegExp(`<${tag} name="(\\w+)"`, 'g')).map(entryName => `${tag}/${entryName}`),
     );
   });
+}
+
+/** Node 20's `path.matchesGlob` is experimental. */
+function matchesGlob(path: string, glob: string) {
+  const wildcardPatterns = { '**/': '(.+/)?', '*': '[^/]*', '.': '\\.' };
+  return new RegExp(`^${glob.replace(/\*\*\/|[*.]/g, token => wildcardPatterns[token])}$`).test(path);
 }
 
 test('the application id is app.soegana', () => {
@@ -45,6 +51,18 @@ test('the generated assets and the fonts are packaged', () => {
 
 test('the lexicon is stored uncompressed, so that it can be memory-mapped', () => {
   expect(findCaptures(ASSETS_GRADLE_PATH, /noCompress\.add\("(.+)"\)/g)).toEqual([basename(LEXICON_PATH)]);
+});
+
+test('every imported JSON or CSS file is an input of the bundle task', () => {
+  const sourcePaths = ['engine', 'native', 'src'].flatMap(directory => listFiles(directory, /\.tsx?$/));
+  const importedPaths = ['App.tsx', 'index.js', ...sourcePaths].flatMap(path =>
+    findCaptures(path, /^import .*'(\..+\.(?:json|css))';$/gm).map(specifier =>
+      join(dirname(path), specifier),
+    ),
+  );
+  const inputGlobs = findCaptures(ASSETS_GRADLE_PATH, /include "(.+)"/g);
+  expect(importedPaths).toContain(join('generated', 'versions.json'));
+  expect(importedPaths.filter(path => !inputGlobs.some(glob => matchesGlob(path, glob)))).toEqual([]);
 });
 
 test('every referenced resource exists', () => {
