@@ -31,7 +31,7 @@ const LEXICON_FILE_NAME = 'lexicon.bin';
 const DICTIONARY_FILE_NAME = 'dictionary.sqlite';
 
 async function openDictionary(files: AppFiles): Promise<SqlQuery> {
-  const location = await files.installAsset(DICTIONARY_FILE_NAME, dataVersions.dictionary);
+  const location = await files.installAsset(DICTIONARY_FILE_NAME);
   const database = openSqlite({ name: DICTIONARY_FILE_NAME, location, readOnly: true });
   return async (sql, parameters) => {
     const { rows } = await database.execute(sql, parameters);
