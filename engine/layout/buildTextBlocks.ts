@@ -10,7 +10,6 @@ import { correctMisreadMarks } from './misreadMarks';
 import { collectParagraphs, type Paragraph } from './paragraphs';
 import { removePrintedFurigana } from './printedFurigana';
 import { orderSections } from './readingOrder';
-import { rectifyQuads } from './rectification';
 import { groupIntoRegions } from './regions';
 import { attachRowValues } from './rowValues';
 import { divideIntoSections, type Section } from './sections';
@@ -39,7 +38,9 @@ function computeOutline(lines: readonly LayoutLine[]): Quad {
 function createBlock(paragraph: Paragraph, isSelectedByDefault: boolean): TextBlock {
   const lines = paragraph.flat();
   return {
-    text: joinTexts(lines.map(line => line.text)),
+    text: joinTexts(
+      lines.map(({ text, role }, index) => (index > 0 && role === 'value' ? ` ${text}` : text)),
+    ),
     outlines: paragraph.map(computeOutline),
     direction: lines[0].direction,
     isSelectedByDefault,

@@ -32,7 +32,7 @@ export function isList(rows: readonly MeasuredRow[], scoreText: TextScorer): boo
   );
 }
 
-/** Tests whether two rows of a sign, a bubble, a message or a menu, `pitch` characters apart, are one block. */
+/** Tests whether two rows of a sign, bubble, message or menu, `pitch` characters apart, are one block. */
 export function continuesDisplayText(
   previous: MeasuredRow,
   next: MeasuredRow,

@@ -72,11 +72,11 @@ export function createBox(inline: Interval, cross: Interval, direction: TextDire
   return direction === 'horizontal' ? { x: inline, y: cross } : { x: negateInterval(cross), y: inline };
 }
 
-export function getDistance(first: Point, second: Point): number {
+function getDistance(first: Point, second: Point): number {
   return Math.hypot(second[0] - first[0], second[1] - first[1]);
 }
 
-export function getMidpoint(first: Point, second: Point): Point {
+function getMidpoint(first: Point, second: Point): Point {
   return [(first[0] + second[0]) / 2, (first[1] + second[1]) / 2];
 }
 
@@ -85,6 +85,15 @@ export function rotatePoint(point: Point, angle: number): Point {
   const cosine = Math.cos(angle);
   const sine = Math.sin(angle);
   return [point[0] * cosine - point[1] * sine, point[0] * sine + point[1] * cosine];
+}
+
+export function getCorners({ x, y }: Box): Quad {
+  return [
+    [x.start, y.start],
+    [x.end, y.start],
+    [x.end, y.end],
+    [x.start, y.end],
+  ];
 }
 
 export function mapQuad(quad: Quad, transformPoint: (point: Point) => Point): Quad {
@@ -120,11 +129,5 @@ export function enclosePoints(points: readonly Point[], tilt: number): Quad {
   const uprightPoints = points.map(point => rotatePoint(point, -tilt));
   const x = uniteIntervals(uprightPoints.map(point => createInterval(point[0], 0)));
   const y = uniteIntervals(uprightPoints.map(point => createInterval(point[1], 0)));
-  const uprightQuad: Quad = [
-    [x.start, y.start],
-    [x.end, y.start],
-    [x.end, y.end],
-    [x.start, y.end],
-  ];
-  return mapQuad(uprightQuad, point => rotatePoint(point, tilt));
+  return mapQuad(getCorners({ x, y }), point => rotatePoint(point, tilt));
 }

@@ -4,12 +4,13 @@ import { averageByCharacter, countCharacters, getPrevailingDirection, measureAdv
 import type { Section } from './sections';
 import { createBoxSearch } from './spatialIndex';
 import { computeMedianBy } from './statistics';
-import { isChatStatus } from './textCues';
+import { endsSentence, isChatStatus } from './textCues';
 
 const PAGE_NUMBER =
   /^(?:[pP]\.? ?)?[-‐–—―ー(（]? ?(?:[0-9０-９]{1,4}|[〇一二三四五六七八九]{2,3}) ?[-‐–—―ー)）]?$/;
 const JAPANESE_WORD = new RegExp(`[${KANA}${KANJI}]{2}`);
 
+const MAX_PAGE_NUMBER_SIZE_RATIO = 1.4;
 const MAX_HEADER_SIZE_RATIO = 1.15;
 const MAX_SMALL_PRINT_SIZE_RATIO = 0.9;
 /** In body characters. */
@@ -71,8 +72,11 @@ function findHeadersAndFooters(sections: readonly Section[], bodySize: number): 
     const text = getText(section);
     const sizeRatio = section.characterSize / bodySize;
     const isSetApart = section.direction !== bodyDirection || sizeRatio <= MAX_SMALL_PRINT_SIZE_RATIO;
-    const isRunningHead = isProsePage && isSetApart && !text.includes('。');
-    return sizeRatio <= MAX_HEADER_SIZE_RATIO && (isRunningHead || PAGE_NUMBER.test(text));
+    const isRunningHead =
+      isProsePage && isSetApart && section.direction === 'horizontal' && !endsSentence(text);
+    return PAGE_NUMBER.test(text)
+      ? sizeRatio <= MAX_PAGE_NUMBER_SIZE_RATIO
+      : isRunningHead && sizeRatio <= MAX_HEADER_SIZE_RATIO;
   });
 }
 

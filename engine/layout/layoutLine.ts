@@ -28,7 +28,7 @@ export interface LayoutLine extends Fragment {
 
 const HALF_WIDTH_CHARACTERS = /[ -~\uff61-\uff9f]/g;
 const HALF_WIDTH_ADVANCE = 0.55;
-/** The character size as a fraction of the line's thickness: some recognizers pad a box, others fit the ink. */
+/** Character size over line thickness: some recognizers pad a box, others fit the ink. */
 const MIN_FILL_RATIO = 0.6;
 const MAX_FILL_RATIO = 1.15;
 const TYPICAL_FILL_RATIO = 0.85;

@@ -1,7 +1,7 @@
 import { FULL_WIDTH, HIRAGANA } from './characterClasses';
 
 const INVISIBLE_CHARACTERS = /[\u200b\u2060\ufeff]/g;
-/** A space before a number or beside a Latin word can be meant, unless the other side is running text. */
+/** Spaces elsewhere stay, because they separate a dish from its price or a name from its romanization. */
 const UNSPACED_PAIR = new RegExp(
   `[${FULL_WIDTH}0-9][${FULL_WIDTH}]|[${FULL_WIDTH}][!?)]|[、。「」]|[のはがをにでと][0-9]|[A-Za-z][${HIRAGANA}]`,
 );

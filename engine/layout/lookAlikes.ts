@@ -21,6 +21,8 @@ const MAX_WORD_LENGTH = 24;
 
 const KATAKANA_PAIR = new RegExp(`[${KATAKANA}][${KATAKANA}ー]`);
 const OTHER_LETTER = new RegExp(`[${HIRAGANA}${KANJI}]`);
+/** A misreading even within a word that the lexicon does not list. */
+const IMPLAUSIBLE_SPELLING = new RegExp(`[${KATAKANA}](?:[|｜丨].|[一卜][${KATAKANA}])`);
 /** Correct spellings that the lexicon would take for misreadings, as a character between its neighbours. */
 const PROTECTED_SPELLINGS = [
   // ３カ月
@@ -29,8 +31,10 @@ const PROTECTED_SPELLINGS = [
   /.[1一][台本個枚人杯件覧つ0-9]/,
   // A1, Ill
   /[0-9A-Za-z][1lI].|.[1lI][A-Za-z]/,
-  // ハ長調
-  /.[ハニヘトロ][長短音]/,
+  // ハ長調, エ字形: the name of a note or of a shape
+  /.[ハニヘトロエ][長短音字]/,
+  // 教育ニ関スル: the particle in texts written with katakana
+  /.ニ[関於付対依因基]/,
   // もー嫌: a drawn-out vowel, unless a common word with 一 would start there
   new RegExp(`[${HIRAGANA}]ー[^つ人緒番度日年生部般方本杯品時回応歩瞬切枚個階]`),
 ];
@@ -46,12 +50,17 @@ const WORD_PATTERNS = {
 
 interface Replacement {
   index: number;
+  original: string;
   character: string;
+}
+
+function replaceCharacter(text: string, index: number, character: string): string {
+  return text.slice(0, index) + character + text.slice(index + 1);
 }
 
 function applyReplacements(text: string, replacements: readonly Replacement[]): string {
   return replacements.reduce(
-    (result, { index, character }) => result.slice(0, index) + character + result.slice(index + 1),
+    (result, { index, character }) => replaceCharacter(result, index, character),
     text,
   );
 }
@@ -84,15 +93,23 @@ function listCombinations(replacements: readonly Replacement[]): Replacement[][]
   );
 }
 
-/** A new katakana must complete a listed word, since the lattice accepts any run of katakana. */
-function fitsSpelling(spelling: string, { index, character }: Replacement, scoreText: TextScorer): boolean {
+function fitsSpelling(
+  spelling: string,
+  { index, original, character }: Replacement,
+  scoreText: TextScorer,
+): boolean {
   const neighborhood = getNeighborhood(spelling, index);
   const isInKatakanaWord = KATAKANA_PAIR.test(neighborhood) || neighborhood.startsWith('ー');
   if (!KATAKANA_FORMS.includes(character)) {
     return !isInKatakanaWord;
   }
-  const controlSpelling = applyReplacements(spelling, [{ index, character: CONTROL_CHARACTER }]);
-  return isInKatakanaWord && scoreText(spelling) < scoreText(controlSpelling);
+  if (IMPLAUSIBLE_SPELLING.test(replaceCharacter(neighborhood, 1, original))) {
+    return true;
+  }
+  // The lattice accepts any run of katakana, so only a listed word is evidence for the replacement.
+  return (
+    isInKatakanaWord && scoreText(spelling) < scoreText(replaceCharacter(spelling, index, CONTROL_CHARACTER))
+  );
 }
 
 function chooseSpelling(text: string, replacements: readonly Replacement[], scoreText: TextScorer): string {
@@ -116,10 +133,10 @@ export function correctLookAlikes(text: string, direction: TextDirection, scoreT
   return text.replace(WORD_PATTERNS[direction], (word: string, offset: number) => {
     const wordStart = Math.min(offset, CONTEXT_LENGTH);
     const context = text.slice(offset - wordStart, offset + word.length + CONTEXT_LENGTH);
-    const replacements = Array.from(word).flatMap((_, wordIndex) => {
+    const replacements = Array.from(word).flatMap((original, wordIndex) => {
       const index = wordStart + wordIndex;
       const character = proposeReplacement(context, index, direction);
-      return character === undefined ? [] : [{ index, character }];
+      return character === undefined ? [] : [{ index, original, character }];
     });
     const spelling = chooseSpelling(context, replacements.slice(0, MAX_REPLACEMENT_COUNT), scoreText);
     return spelling.slice(wordStart, wordStart + word.length);

@@ -18,8 +18,8 @@ const MIN_SLOPE_SAMPLE_COUNT = 3;
 // Distances are in characters.
 const MIN_INDENT = 0.55;
 const MIN_WRAPPED_MEASURE = 9;
-/** Line-breaking rules can move a character to the next line and leave a wrapped line this short. */
-const MAX_WRAPPED_SHORTFALL = 1.5;
+/** Line-breaking rules move a character down or hang punctuation, so wrapped lines differ by this much. */
+const MAX_WRAPPED_SHORTFALL = 1.8;
 
 export function isIndented(row: MeasuredRow): boolean {
   return row.indent >= MIN_INDENT;

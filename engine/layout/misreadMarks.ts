@@ -8,8 +8,11 @@ const LETTER = `[${KANA}${KANJI}]`;
 const COMMON_REWRITES: readonly Rewrite[] = [
   // Japanese encodings put the yen sign at the backslash's code, and some models follow them.
   [/(^|[^\w:\\])\\(?= ?[0-9][0-9,]+)/g, '$1¥'],
+  // Yen prices have no decimals, so this dot is a thousands separator.
+  [/([0-9])\.(?=[0-9]{2}0円)/g, '$1,'],
+  [/([¥￥] ?[0-9]+)\.(?=[0-9]{3})/g, '$1,'],
   // The upper stroke of ? or ! is read as a digit in addition to the mark itself.
-  [new RegExp(`(?![はがでもと])([${HIRAGANA}])(?:[27](?=\\?$)|1(?=!$))`), '$1'],
+  [new RegExp(`(?![はがでもと])([${HIRAGANA}])(?:[27](?=[?？]$)|1(?=[!！]$))`), '$1'],
 ];
 
 const VERTICAL_REWRITES: readonly Rewrite[] = [
@@ -19,7 +22,7 @@ const VERTICAL_REWRITES: readonly Rewrite[] = [
   [/[:・…]*(?::[・…:]|[・…]:|[⋮︙])[:・…]*/g, '…'],
   [new RegExp(`([${HIRAGANA}]):$`), '$1…'],
   // Manga lettering slants its exclamation marks.
-  [new RegExp(`([${HIRAGANA}])ノ?/$`), '$1!'],
+  [new RegExp(`([${HIRAGANA}])ノ?/$`), '$1！'],
 ];
 
 const REWRITES: Record<TextDirection, readonly Rewrite[]> = {

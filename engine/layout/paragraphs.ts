@@ -1,13 +1,13 @@
 import type { TextScorer } from '../analyzer/types';
 import { getOverlap } from './geometry';
-import type { LayoutLine } from './layoutLine';
 import { reachesMargin } from './margins';
 import { continuesProse } from './prose';
+import type { Row } from './rowValues';
 import type { Section } from './sections';
 import { endsSentence } from './textCues';
 
 /** A paragraph's lines, grouped by the column or tier that they are in. */
-export type Paragraph = LayoutLine[][];
+export type Paragraph = Row[][];
 
 const MAX_SIZE_CONTRAST = 1.35;
 
@@ -27,7 +27,7 @@ function continuesSection(previous: Section, next: Section, scoreText: TextScore
   );
 }
 
-/** Lists the paragraphs of the ordered `sections`, and joins those that run on from one section to the next. */
+/** Lists the paragraphs of the ordered `sections`, and joins those that run on into the next one. */
 export function collectParagraphs(sections: readonly Section[], scoreText: TextScorer): Paragraph[] {
   const paragraphs: Paragraph[] = [];
   sections.forEach((section, index) => {

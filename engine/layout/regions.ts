@@ -64,7 +64,7 @@ function isStacked(previous: Row, next: Row): boolean {
 }
 
 function haveSameStyle(previous: Row, next: Row): boolean {
-  // A box that overlaps its neighbour is too loose, and that of one character too tight, to give an exact size.
+  // Overlapping boxes are too loose, and that of one character too tight, to give an exact size.
   const isSizeExact =
     getOverlap(previous.cross, next.cross) < 0 && Math.min(previous.text.length, next.text.length) > 1;
   return (

@@ -6,7 +6,7 @@ import { findMinimumBy } from './statistics';
 import { collapseLeaders, endsWithValue, isBareAmount, isValueText, trimLeaders } from './valueText';
 
 export interface Row extends LayoutLine {
-  /** `labeled` is a complete row such as a dish with its price; `value` is a price that has no dish in its row. */
+  /** `labeled` is a complete row, such as a dish with its price; `value` is a price without a dish. */
   role: 'text' | 'labeled' | 'value';
 }
 

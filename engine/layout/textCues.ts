@@ -14,7 +14,7 @@ const DEPENDENT_START = /^[、。，．」』）)ーぁぃぅぇぉっゃゅょ�
 const CHAT_STATUS = /^(?:既読 ?[0-9]* ?)?(?:(?:午前|午後)? ?[0-9]{1,2}:[0-9]{2})?$/;
 
 const CONTEXT_LENGTH = 10;
-/** Joining two unrelated lines rarely saves this much lattice cost; rejoining a cut word or phrase mostly does. */
+/** Rejoining a cut word mostly saves this much lattice cost; joining unrelated lines rarely does. */
 const MIN_JOIN_COST_GAIN = 2500;
 
 export function endsWithFinalPunctuation(text: string): boolean {

@@ -1,15 +1,16 @@
 import {
   expandBox,
-  getBoundingBox,
   getCenter,
+  getCorners,
   getLength,
   mapQuad,
   rotatePoint,
 } from '../../../engine/layout/geometry';
-import type { Point, Quad, RecognizedPage } from '../../../engine/layout/types';
+import type { Point, RecognizedPage } from '../../../engine/layout/types';
 import type { Random } from './random';
-import { getPrintedBox, type PrintedLine } from './typesetting';
+import { getPrintedBounds, getPrintedBox, type PrintedLine } from './typesetting';
 
+const SCAN_CHARACTER_SIZE = 20;
 const MAX_TILT = 0.2;
 /** How much nearer to the camera one edge of the page can be than its centre. */
 const MAX_PERSPECTIVE = 0.12;
@@ -28,9 +29,25 @@ function splitLine(line: PrintedLine, random: Random): PrintedLine[] {
   ];
 }
 
+/** Returns the exact lines of a flat, upright page. */
+export function scanLines(printedLines: readonly PrintedLine[]): RecognizedPage {
+  const { x, y } = getPrintedBounds(printedLines);
+  const toPixels = (point: Point): Point => [
+    (point[0] - x.start) * SCAN_CHARACTER_SIZE,
+    (point[1] - y.start) * SCAN_CHARACTER_SIZE,
+  ];
+  const [width, height] = toPixels([x.end, y.end]);
+  const lines = printedLines.map(line => ({
+    text: line.text,
+    quad: mapQuad(getCorners(getPrintedBox(line)), toPixels),
+    confidence: 1,
+  }));
+  return { width, height, lines };
+}
+
 /** Returns what a recognizer that misreads nothing would report for a hand-held photo of `printedLines`. */
 export function photographLines(printedLines: readonly PrintedLine[], random: Random): RecognizedPage {
-  const bounds = getBoundingBox(printedLines.map(line => ({ box: getPrintedBox(line) })));
+  const bounds = getPrintedBounds(printedLines);
   const radius = Math.hypot(getLength(bounds.x), getLength(bounds.y)) / 2;
   const imageSize = random.drawInteger(1000, 2500);
   const tilt = random.drawNumber(-MAX_TILT, MAX_TILT);
@@ -48,13 +65,7 @@ export function photographLines(printedLines: readonly PrintedLine[], random: Ra
   const lines = printedLines
     .flatMap(line => splitLine(line, random))
     .map(line => {
-      const { x, y } = expandBox(getPrintedBox(line), padding * line.size);
-      const corners: Quad = [
-        [x.start, y.start],
-        [x.end, y.start],
-        [x.end, y.end],
-        [x.start, y.end],
-      ];
+      const corners = getCorners(expandBox(getPrintedBox(line), padding * line.size));
       const quad = mapQuad(corners, corner => projectPoint(corner, MAX_CORNER_ERROR * line.size));
       return { text: line.text, quad, confidence: random.drawNumber(0.7, 1) };
     });

@@ -7,7 +7,7 @@ import { printBookPage, printMagazinePage } from './prosePages';
 import { createRandom, type Random } from './random';
 import type { PrintedPage } from './typesetting';
 
-const PAGE_PRINTERS: Record<string, (random: Random) => PrintedPage> = {
+export const PAGE_PRINTERS: Record<string, (random: Random) => PrintedPage> = {
   'book-columns': random => printBookPage('horizontal', random),
   'book-tiers': random => printBookPage('vertical', random),
   chat: printChat,

@@ -24,7 +24,7 @@ function writeParagraph(random: Random): string {
 }
 
 /** Flows paragraphs through `columnCount` columns or tiers. */
-export function printBody(
+function printBody(
   direction: TextDirection,
   columnCount: number,
   paragraphCount: number,

@@ -1,4 +1,4 @@
-import { createBox, createInterval, type Box } from '../../../engine/layout/geometry';
+import { createBox, createInterval, getBoundingBox, type Box } from '../../../engine/layout/geometry';
 import { measureAdvance } from '../../../engine/layout/layoutLine';
 import type { TextDirection } from '../../../engine/layout/types';
 import type { Random } from './random';
@@ -30,6 +30,10 @@ export const printColumn = createPrinter('vertical');
 export function getPrintedBox({ text, direction, inlineStart, crossStart, size }: PrintedLine): Box {
   const inline = { start: inlineStart, end: inlineStart + measureAdvance(text) * size };
   return createBox(inline, createInterval(crossStart + size / 2, size), direction);
+}
+
+export function getPrintedBounds(lines: readonly PrintedLine[]): Box {
+  return getBoundingBox(lines.map(line => ({ box: getPrintedBox(line) })));
 }
 
 export function combinePages(pages: readonly PrintedPage[]): PrintedPage {
