@@ -15,7 +15,7 @@ const LONG_LINE_CORE = 0.15;
 const SHORT_LINE_CORE = 0.35;
 /** A box this small is a full stop or a comma that the detector took for a line of its own. */
 const MAX_MARK_SIZE = 0.6;
-const MAX_DOT_SIZE = 0.22;
+const MAX_DOT_SIZE = 0.36;
 const MIN_LEADER_DOT_COUNT = 2;
 
 function countInk({ width, values }: Raster, columns: Interval, rows: Interval): number {
@@ -58,15 +58,23 @@ function findInkRows(ink: Raster, columns: Interval, coreRadius: number): Interv
 }
 
 /** Drops the dots that lead from a dish towards its price, which Tesseract would read as kana. */
-function dropLeaders(runs: readonly Interval[], profile: readonly number[]): readonly Interval[] {
-  const maxSize = MAX_DOT_SIZE * SAMPLE_THICKNESS;
+function dropLeaders(
+  runs: readonly Interval[],
+  profile: readonly number[],
+  inkThickness: number,
+): Interval[] {
+  const maxSize = MAX_DOT_SIZE * inkThickness;
   const isCharacter = (run: Interval): boolean =>
     Math.max(getLength(run), ...profile.slice(run.start, run.end)) > maxSize;
-  const characterCount = runs.findLastIndex(isCharacter) + 1;
-  const dots = runs.slice(characterCount);
+  const leadingDots = runs.slice(0, runs.findIndex(isCharacter));
+  const trailingDots = runs.slice(runs.findLastIndex(isCharacter) + 1);
   // An ellipsis ends with the line, whereas leaders go on to the edge of the sample.
-  const reachesEdge = dots.some(dot => dot.end > profile.length - SAMPLE_THICKNESS / 2);
-  return dots.length >= MIN_LEADER_DOT_COUNT && reachesEdge ? runs.slice(0, characterCount) : runs;
+  const isNearEdge = (dot: Interval): boolean =>
+    Math.min(dot.start, profile.length - dot.end) < SAMPLE_THICKNESS / 2;
+  const leaders = [leadingDots, trailingDots]
+    .filter(dots => dots.length >= MIN_LEADER_DOT_COUNT && dots.some(isNearEdge))
+    .flat();
+  return runs.filter(run => !leaders.includes(run));
 }
 
 function extendEnds(box: LineBox, margin: number): LineBox {
@@ -119,7 +127,7 @@ export function fitBoxToInk(
     return isEnclosed && run.start > 0 && run.end < ink.width && !isClaimed;
   };
   const profile = Array.from({ length: ink.width }, (_, column) => countInk(ink, selectIndex(column), rows));
-  const runs = dropLeaders(findRuns(profile), profile).filter(belongsToLine);
+  const runs = dropLeaders(findRuns(profile), profile, getLength(rows)).filter(belongsToLine);
   if (runs.length === 0) {
     return null;
   }

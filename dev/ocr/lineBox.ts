@@ -23,7 +23,7 @@ export function toImagePoint(box: LineBox, localPoint: Point): Point {
   return [box.center[0] + x, box.center[1] + y];
 }
 
-export function toLocalPoint(box: LineBox, [x, y]: Point): Point {
+function toLocalPoint(box: LineBox, [x, y]: Point): Point {
   return rotatePoint([x - box.center[0], y - box.center[1]], -getReadingAngle(box));
 }
 

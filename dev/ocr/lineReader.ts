@@ -1,6 +1,7 @@
 import { createWorker, OEM, type PSM, type Worker as TesseractWorker } from 'tesseract.js';
 import type { RecognizedLine, TextDirection } from '../../engine/layout/types';
 import { getAssetUrl } from './assetUrl';
+import { cleanTesseractText } from './tesseractText';
 
 export type LineReading = Omit<RecognizedLine, 'quad'>;
 
@@ -33,6 +34,6 @@ export async function loadLineReader(): Promise<LineReader> {
   return async (imageFile, direction, mode) => {
     const options = { rotateAuto: false, tessedit_pageseg_mode: mode };
     const { data } = await workers[direction].recognize(new Blob([imageFile]), options);
-    return { text: data.text.trim(), confidence: data.confidence / 100 };
+    return { text: cleanTesseractText(data.text, direction), confidence: data.confidence / 100 };
   };
 }

@@ -23,7 +23,6 @@ export function createOcrPlugin(): Plugin {
     // Vite's dependency scan does not enter workers, and a late discovery would reload the page.
     config: () => ({
       optimizeDeps: { include: ['tesseract.js'], exclude: ['onnxruntime-web'] },
-      worker: { format: 'es' },
     }),
     configureServer({ middlewares }) {
       middlewares.use(`/${ASSET_DIRECTORY}`, (request, response, next) => {
