@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../lib/useAnnouncement';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
@@ -16,9 +17,10 @@ export function InlineMessage({
   isError = false,
   className = '',
 }: InlineMessageProps): ReactElement {
+  useAnnouncement(message);
   const color = isError ? 'danger' : 'muted';
   return (
-    <View role="alert" aria-live="polite" className={`flex-row gap-2 ${className}`}>
+    <View role="alert" className={`flex-row gap-2 ${className}`}>
       <View className="pt-0.5">
         <Icon icon={isError ? CircleAlert : Info} color={color} size={16} />
       </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { useAnnouncement } from '../lib/useAnnouncement';
 import { useTheme } from '../theme/ThemeProvider';
 import { Typography } from './Typography';
 
@@ -12,8 +13,9 @@ export function ProgressLabel({
   className?: string;
 }): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(label);
   return (
-    <View aria-live="polite" className={`flex-row items-center gap-3 ${className}`}>
+    <View className={`flex-row items-center gap-3 ${className}`}>
       <ActivityIndicator aria-hidden color={colors.accent} />
       <Typography color="muted" className="shrink">
         {label}

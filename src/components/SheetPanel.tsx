@@ -7,6 +7,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../lib/useAnnouncement';
 import { useTheme } from '../theme/ThemeProvider';
 import { RADII, SHADOWS, SIZES } from '../theme/tokens';
 
@@ -53,6 +54,7 @@ export function SheetPanel({
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const maxHeight = frame.height * maxHeightRatio;
   const sideMargin = Math.max(insets.left, insets.right, (frame.width - SIZES.column) / 2);
+  useAnnouncement(label);
 
   // The owner clears its state on close; the last content stays for the closing animation.
   const [content, setContent] = useState(children);
@@ -75,6 +77,8 @@ export function SheetPanel({
   return (
     <View
       style={[StyleSheet.absoluteFill, isOpen ? styles.open : styles.closing]}
+      // A flattened view would not receive the escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onClose}
     >
       {hasScrim && (

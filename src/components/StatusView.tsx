@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useAnnouncement } from '../lib/useAnnouncement';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
@@ -15,6 +16,7 @@ interface StatusViewProps {
 
 /** An empty or failed state that fills the available space. */
 export function StatusView({ icon, title, message, children }: StatusViewProps): ReactElement {
+  useAnnouncement(title);
   return (
     <ScrollView
       contentContainerClassName="grow items-center justify-center px-8 py-10"
@@ -23,7 +25,7 @@ export function StatusView({ icon, title, message, children }: StatusViewProps):
       <View className="mb-4 h-16 w-16 items-center justify-center rounded-full bg-sunken">
         <Icon icon={icon} color="muted" size={28} />
       </View>
-      <View aria-live="polite" className="w-full max-w-80 gap-1.5">
+      <View className="w-full max-w-80 gap-1.5">
         <Typography role="heading" variant="title" className="text-center">
           {title}
         </Typography>

@@ -1,13 +1,14 @@
 import Slider from '@react-native-community/slider';
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormRow } from '../components/FormRow';
 import { IconButton } from '../components/IconButton';
 import { InlineMessage } from '../components/InlineMessage';
 import { SectionTitle } from '../components/SectionTitle';
 import { Typography } from '../components/Typography';
+import { useForegroundRefresh } from '../lib/useForegroundRefresh';
 import { useUpdateSettings } from '../lib/useStoreWrites';
 import { useServices } from '../services/ServicesContext';
 import { useSettings } from '../store/hooks';
@@ -29,9 +30,11 @@ export function SpeechSettings(): ReactElement {
   // The slider is uncontrolled: feeding values back during a drag makes the thumb jitter.
   const [initialRate] = useState(speechRate);
 
-  useEffect(() => {
-    speaker.hasJapaneseVoice().then(setHasVoice, () => setHasVoice(false));
-  }, [speaker]);
+  useForegroundRefresh(
+    useCallback(() => {
+      speaker.hasJapaneseVoice().then(setHasVoice, () => setHasVoice(false));
+    }, [speaker]),
+  );
 
   return (
     <>

@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AppState } from 'react-native';
+import { useForegroundRefresh } from '../lib/useForegroundRefresh';
 import { hasErrorCode } from '../services/serviceError';
 import { useServices } from '../services/ServicesContext';
 import type { Language, PackStatus } from '../services/translator';
@@ -91,15 +91,7 @@ export function TranslationPackProvider({ children }: { children: ReactNode }): 
     translator.listLanguages().then(setLanguages, () => setLanguages([]));
   }, [translator]);
 
-  useEffect(() => {
-    refreshStatus();
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        refreshStatus();
-      }
-    });
-    return () => subscription.remove();
-  }, [refreshStatus]);
+  useForegroundRefresh(refreshStatus);
 
   useEffect(() => {
     if (status !== 'downloading') {
