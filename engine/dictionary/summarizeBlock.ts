@@ -1,9 +1,9 @@
 import { containsJapanese } from '../text/script';
 import type { Token } from '../token';
 import { describeWord } from './describeWord';
-import { isContentWord, isWord } from './neighbours';
+import { findNeighbours, isContentWord, isWord } from './neighbours';
 import { formatQuantity, splitQuantity } from './quantity';
-import type { SqlQuery, WordDetails, WordMatch } from './types';
+import type { Neighbours, SqlQuery, WordDetails, WordMatch } from './types';
 
 const MAX_BLOCK_LENGTH = 32;
 const MAX_MEANING_COUNT = 6;
@@ -11,7 +11,7 @@ const MAX_MEANING_COUNT = 6;
 const LINKING_PARTICLE_PATTERN = /^[のと]$/;
 const SENTENCE_PUNCTUATION_PATTERN = /[。!?]/;
 /** What English menus say, where EDICT lists another gloss first. */
-const MENU_GLOSSES = ['draft beer', 'shrimp', 'including', 'squid'];
+const MENU_GLOSSES = ['draft beer', 'shrimp', 'including', 'menu', 'squid'];
 const HONORIFIC_PATTERN = /^[おご御]$/;
 
 function isSentenceWord({ token, conjugation }: WordDetails, isLastWord: boolean): boolean {
@@ -38,19 +38,26 @@ function formatNumber({ token, parts }: WordDetails, quantity: number): string[]
 }
 
 /** A word without a meaning stays in Japanese, so that the summary does not silently omit it. */
-function listMeanings(details: WordDetails, followsYenSign: boolean): string[] {
-  const { token, match, parts } = details;
+function listMeanings(details: WordDetails, { before: [previous], after: [next] }: Neighbours): string[] {
+  const { token, match, parts, isName } = details;
   const { quantity, unit } = splitQuantity(token.normalizedSurface);
-  if (quantity !== null && (unit === '円' || followsYenSign)) {
+  if (quantity !== null && (unit === '円' || next?.lemma === '円' || previous?.lemma.endsWith('¥'))) {
     return [`¥${formatQuantity(quantity)}`];
   }
   if (quantity !== null && (unit === '' || details.quantity !== null)) {
     return formatNumber(details, quantity);
   }
-  if (token.pos === 'particle' || HONORIFIC_PATTERN.test(token.lemma) || !containsJapanese(token.surface)) {
+  const isYenAfterNumber = token.lemma === '円' && previous?.pos === 'number';
+  if (
+    isYenAfterNumber ||
+    token.pos === 'particle' ||
+    HONORIFIC_PATTERN.test(token.lemma) ||
+    !containsJapanese(token.surface)
+  ) {
     return [];
   }
-  const matches = match ? [match] : parts;
+  // The literal meaning of a place name such as 青葉 in 青葉市 would mislead.
+  const matches = match && !(isName && next?.pos === 'suffix') ? [match] : parts;
   return matches.length > 0 ? matches.map(formatMeaning) : [token.normalizedSurface];
 }
 
@@ -77,7 +84,7 @@ export async function summarizeBlock(sql: SqlQuery, tokens: readonly Token[]): P
     } else if (isSentenceWord(details, token === words[words.length - 1])) {
       return null;
     } else {
-      meanings.push(...listMeanings(details, tokens[index - 1]?.normalizedSurface.endsWith('¥') ?? false));
+      meanings.push(...listMeanings(details, findNeighbours(tokens, index, index)));
     }
   }
   return meanings.length > MAX_MEANING_COUNT || meanings.every(containsJapanese)
