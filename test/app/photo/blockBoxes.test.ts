@@ -55,22 +55,30 @@ describe('placeBadges', () => {
   const BADGE = { width: 20, height: 20 };
 
   test.each([
-    ['horizontal', 84],
-    ['vertical', 296],
-  ])('numbers %s text at the corner where it starts', (direction, left) => {
+    ['horizontal', 78, 100],
+    ['vertical', 280, 78],
+  ])('numbers %s text before its first character', (direction, left, top) => {
     const boxes = createBlockBoxes([createBlock({ outlines: [createQuad(100, 100, 200, 200)], direction })]);
-    expect(placeBadges(boxes, IMAGE, 1, BADGE)).toEqual([{ blockIndex: 0, left, top: 84 }]);
+    expect(placeBadges(boxes, new Set(), IMAGE, 1, BADGE)).toEqual([{ blockIndex: 0, left, top }]);
   });
 
   test('keeps a badge inside the image', () => {
-    expect(placeBadges(createBoxes(createQuad(0, 0, 100, 50)), IMAGE, 1, BADGE)).toEqual([
+    expect(placeBadges(createBoxes(createQuad(0, 0, 100, 50)), new Set(), IMAGE, 1, BADGE)).toEqual([
       { blockIndex: 0, left: 0, top: 0 },
     ]);
   });
 
   test('omits overlapping badges until zooming separates them', () => {
     const boxes = createBoxes(...[100, 130, 160].map(top => createQuad(100, top, 300, 25)));
-    expect(placeBadges(boxes, IMAGE, 0.4, BADGE).map(badge => badge.blockIndex)).toEqual([0, 2]);
-    expect(placeBadges(boxes, IMAGE, 1, BADGE).map(badge => badge.blockIndex)).toEqual([0, 1, 2]);
+    expect(placeBadges(boxes, new Set(), IMAGE, 0.4, BADGE).map(badge => badge.blockIndex)).toEqual([0, 2]);
+    expect(placeBadges(boxes, new Set(), IMAGE, 1, BADGE).map(badge => badge.blockIndex)).toEqual([0, 1, 2]);
+  });
+
+  test('numbers only a small selection while badges would hide a dense page', () => {
+    const boxes = createBoxes(
+      ...Array.from({ length: 30 }, (_, index) => createQuad(300, index * 30, 300, 25)),
+    );
+    expect(placeBadges(boxes, new Set(boxes.keys()), IMAGE, 0.2, BADGE)).toEqual([]);
+    expect(placeBadges(boxes, new Set([17]), IMAGE, 0.2, BADGE)).toMatchObject([{ blockIndex: 17 }]);
   });
 });

@@ -63,30 +63,39 @@ describe('viewport', () => {
 });
 
 describe('getReviewLayout', () => {
+  const MIN_PANEL_HEIGHT = 230;
   const PORTRAIT = { width: 3000, height: 4000 };
 
   test('gives a landscape photo the full width', () => {
-    const layout = getReviewLayout({ width: 4000, height: 3000 }, { width: 400, height: 700 });
-    expect(layout).toEqual({ isSideBySide: false, photoView: { width: 400, height: 300 } });
+    const layout = getReviewLayout(
+      { width: 4000, height: 3000 },
+      { width: 400, height: 700 },
+      MIN_PANEL_HEIGHT,
+    );
+    expect(layout).toMatchObject({ isSideBySide: false, photoView: { width: 400, height: 300 } });
   });
 
   test('limits a portrait photo to about half the height', () => {
-    expect(getReviewLayout(PORTRAIT, { width: 400, height: 700 }).photoView?.height).toBe(364);
+    expect(getReviewLayout(PORTRAIT, { width: 400, height: 700 }, MIN_PANEL_HEIGHT).photoView?.height).toBe(
+      364,
+    );
   });
 
   test('shrinks the photo above the keyboard', () => {
-    expect(getReviewLayout(PORTRAIT, { width: 390, height: 400 }).photoView?.height).toBe(170);
+    expect(getReviewLayout(PORTRAIT, { width: 390, height: 400 }, MIN_PANEL_HEIGHT).photoView?.height).toBe(
+      170,
+    );
   });
 
   test('hides the photo above the keyboard of a small phone', () => {
-    expect(getReviewLayout(PORTRAIT, { width: 320, height: 240 })).toEqual({
+    expect(getReviewLayout(PORTRAIT, { width: 320, height: 240 }, MIN_PANEL_HEIGHT)).toMatchObject({
       isSideBySide: false,
       photoView: null,
     });
   });
 
   test('puts the photo beside the text in a wide window', () => {
-    const layout = getReviewLayout(PORTRAIT, { width: 1180, height: 740 });
-    expect(layout).toEqual({ isSideBySide: true, photoView: { width: 590, height: 740 } });
+    const layout = getReviewLayout(PORTRAIT, { width: 1180, height: 740 }, MIN_PANEL_HEIGHT);
+    expect(layout).toEqual({ isSideBySide: true, panelWidth: 590, photoView: { width: 590, height: 740 } });
   });
 });

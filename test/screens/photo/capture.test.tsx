@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { ServiceError } from '../../../src/services/serviceError';
 import { createRecognizerStandIn } from '../../stand-ins/recognizer';
 import { pressButton } from '../support/renderApp';
-import { listSelectedTexts, queryHeading, renderPhotoScreen, renderReview } from './support';
+import { layOutReview, listSelectedTexts, queryHeading, renderPhotoScreen, renderReview } from './support';
 
 test('a denied camera offers the system settings', async () => {
   const { photos, system } = await renderPhotoScreen();
@@ -60,6 +60,7 @@ test.each([
   await pressButton('Library');
   expect(queryHeading(expectedTitle)).toBeOnTheScreen();
   await pressButton('Try again');
+  await layOutReview();
   expect(listSelectedTexts()).toHaveLength(3);
 });
 

@@ -1,7 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { pressButton } from '../support/renderApp';
-import { dragCropCorner, editFirstBlock, listSelectedTexts, queryHeading, renderReview } from './support';
+import {
+  dragCropCorner,
+  editFirstBlock,
+  layOutReview,
+  listSelectedTexts,
+  queryHeading,
+  renderReview,
+} from './support';
 
 /** Uses the system's back action on Android, and the title bar on iOS. */
 function goBack() {
@@ -30,6 +37,7 @@ test.each([
   await renderEditedReview();
   await performAction();
   await pressButton('Discard');
+  await layOutReview();
   expect(listSelectedTexts()[0]).toBe('本日休業');
 });
 

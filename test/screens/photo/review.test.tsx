@@ -7,6 +7,7 @@ import {
   dragCropCorner,
   editFirstBlock,
   fireGesture,
+  layOutReview,
   listSelectedTexts,
   queryHeading,
   renderReview,
@@ -65,7 +66,7 @@ describe('selection', () => {
     const texts = ['枝豆', '焼き鳥', '日本酒'];
     await renderReview({ recognizer: createRecognizerStandIn(createUnlocatedLines(texts)) });
     expect(listSelectedTexts()).toEqual(texts);
-    await pressButton('Crop the photo');
+    await pressButton('Crop photo');
     expect(queryHeading('Crop')).toBeOnTheScreen();
   });
 
@@ -129,6 +130,7 @@ describe('cropping', () => {
     await editFirstBlock('本日開店');
     await pressButton('Crop');
     await pressButton('Apply');
+    await layOutReview();
     expect(listSelectedTexts()[0]).toBe('本日開店');
   });
 });

@@ -26,11 +26,15 @@ export async function renderPhotoScreen(overrides: Partial<Services> = {}) {
   return services;
 }
 
-/** Takes a photo and lays out its review with the image at half size. */
+/** Lays out a newly mounted review with the image at half size. */
+export function layOutReview() {
+  return fireLayout('photo-review', 400, 700);
+}
+
 export async function renderReview(overrides: Partial<Services> = {}) {
   const services = await renderPhotoScreen(overrides);
   await pressButton('Camera');
-  await fireLayout('photo-review', 400, 700);
+  await layOutReview();
   return services;
 }
 

@@ -1,5 +1,5 @@
 import { measureQuad, rotatePoint } from '../../../../engine/layout/geometry';
-import type { TextBlock } from '../../../../engine/layout/types';
+import type { TextBlock, TextDirection } from '../../../../engine/layout/types';
 import type { Position, Size } from './viewport';
 
 /** A block's outline as a rectangle in image pixels, rotated about its center. */
@@ -7,6 +7,7 @@ export interface BlockBox extends Size {
   blockIndex: number;
   /** True for the part of a block that continues in another column or tier. */
   isContinuation: boolean;
+  direction: TextDirection;
   center: Position;
   /** Clockwise, in radians. */
   angle: number;
@@ -22,6 +23,7 @@ export function createBlockBoxes(blocks: readonly TextBlock[]): BlockBox[] {
       return {
         blockIndex,
         isContinuation: outlineIndex > 0,
+        direction,
         center: { x: center[0], y: center[1] },
         width,
         height,

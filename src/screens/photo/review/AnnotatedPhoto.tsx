@@ -1,9 +1,11 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { SIZES } from '../../../theme/tokens';
 import type { RecognizedPhoto } from '../capture/recognizePhoto';
+import { placeBadges } from '../geometry/badgeLayout';
 import { createBlockBoxes, findNearestBox } from '../geometry/blockBoxes';
 import type { Position, Size } from '../geometry/viewport';
-import { BlockOutlines } from './BlockOutlines';
+import { BlockNumber, getBadgeSize } from './BlockNumber';
+import { BlockOutline } from './BlockOutline';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 /** In points. It gives even the thinnest line a full touch target. */
@@ -36,21 +38,31 @@ export const AnnotatedPhoto = memo(function AnnotatedPhoto({
     }
   }
 
+  function renderOutlines(scale: number): ReactElement[] {
+    return boxes.map((box, index) => (
+      <BlockOutline key={index} box={box} scale={scale} isSelected={selectedIndexes.has(box.blockIndex)} />
+    ));
+  }
+
+  function renderLabels(scale: number): ReactElement[] {
+    return placeBadges(boxes, selectedIndexes, image, scale, getBadgeSize(blocks.length)).map(placement => (
+      <BlockNumber
+        key={placement.blockIndex}
+        {...placement}
+        blockCount={blocks.length}
+        isSelected={selectedIndexes.has(placement.blockIndex)}
+      />
+    ));
+  }
+
   return (
     <ZoomablePhoto
       image={image}
       view={view}
       focusedBox={boxes.find(box => box.blockIndex === focusedIndex)}
       onTap={handleTap}
-      renderOverlay={scale => (
-        <BlockOutlines
-          boxes={boxes}
-          blockCount={blocks.length}
-          selectedIndexes={selectedIndexes}
-          image={image}
-          scale={scale}
-        />
-      )}
+      renderOutlines={renderOutlines}
+      renderLabels={renderLabels}
     />
   );
 });

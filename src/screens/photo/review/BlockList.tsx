@@ -1,39 +1,13 @@
-import Crop from 'lucide-react-native/icons/crop';
-import { useImperativeHandle, useRef, type Dispatch, type ReactElement, type Ref } from 'react';
-import { FlatList } from 'react-native';
-import { Column } from '../../../components/Column';
-import { InlineMessage } from '../../../components/InlineMessage';
-import { TextButton } from '../../../components/TextButton';
-import { Typography } from '../../../components/Typography';
-import type { AnalyzedBlock } from '../capture/recognizePhoto';
-import { getBlockText, type Review, type ReviewAction } from '../capture/review';
+import { useImperativeHandle, useRef, useState, type Dispatch, type ReactElement, type Ref } from 'react';
+import { FlatList, View } from 'react-native';
+import { getBlockText, listSelectedIndexes, type Review, type ReviewAction } from '../capture/review';
 import { BlockRow } from './BlockRow';
+import { SelectionHint } from './SelectionHint';
+import { useBlockAnnotations } from './useBlockAnnotations';
+import { useRowLayouts, type RowLayout } from './useRowLayouts';
 
-interface SelectionHintProps {
-  blocks: readonly AnalyzedBlock[];
-  onCrop(): void;
-}
-
-function SelectionHint({ blocks, onCrop }: SelectionHintProps): ReactElement | null {
-  if (blocks.some(block => block.outlines.length === 0)) {
-    return (
-      <Column className="items-start px-gutter">
-        <InlineMessage
-          className="self-stretch"
-          message="This phone can't outline this text on the photo. Tick the lines you want, or crop to one part."
-        />
-        <TextButton label="Crop the photo" icon={Crop} onPress={onCrop} />
-      </Column>
-    );
-  }
-  return blocks.length > 1 ? (
-    <Column className="px-gutter pb-2.5">
-      <Typography variant="footnote" color="faint">
-        Tap text on the photo to pick only that part.
-      </Typography>
-    </Column>
-  ) : null;
-}
+/** An animated scroll through a longer list would mount every row that it passes. */
+const MAX_ANIMATED_ROW_COUNT = 20;
 
 export interface BlockListHandle {
   scrollToBlock(blockIndex: number): void;
@@ -41,54 +15,59 @@ export interface BlockListHandle {
 
 interface BlockListProps {
   review: Review;
+  width: number;
   dispatch: Dispatch<ReviewAction>;
   ref: Ref<BlockListHandle>;
 }
 
-export function BlockList({ review, dispatch, ref }: BlockListProps): ReactElement {
+export function BlockList({ review, width, dispatch, ref }: BlockListProps): ReactElement {
   const { blocks } = review.photo;
-  const listRef = useRef<FlatList<AnalyzedBlock>>(null);
-  /** The scroll target while it lies beyond the rows measured so far. */
-  const pendingIndexRef = useRef<number | null>(null);
+  const layouts = useRowLayouts(useBlockAnnotations(blocks, review.edits), width);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const listRef = useRef<FlatList<RowLayout>>(null);
+  const initialIndexRef = useRef(listSelectedIndexes(review)[0] ?? 0);
 
-  function scrollToBlock(index: number, animated = true): void {
-    pendingIndexRef.current = null;
-    listRef.current?.scrollToIndex({ index, animated });
-  }
+  useImperativeHandle(ref, () => ({
+    scrollToBlock: index =>
+      listRef.current?.scrollToIndex({ index, animated: blocks.length <= MAX_ANIMATED_ROW_COUNT }),
+  }));
 
-  function resumeScroll(): void {
-    if (pendingIndexRef.current !== null) {
-      scrollToBlock(pendingIndexRef.current, false);
+  /** Shows the selection again after editing or cropping. Scrolling requires laid-out content. */
+  function scrollToInitialIndex(): void {
+    if (initialIndexRef.current > 0) {
+      listRef.current?.scrollToIndex({ index: initialIndexRef.current, animated: false });
+      initialIndexRef.current = 0;
     }
   }
-
-  useImperativeHandle(ref, () => ({ scrollToBlock }));
 
   return (
     <FlatList
       ref={listRef}
-      data={blocks}
+      data={layouts}
       extraData={review}
-      initialNumToRender={6}
+      getItemLayout={(_data, index) => ({
+        index,
+        offset: headerHeight + layouts[index].offset,
+        length: layouts[index].height,
+      })}
+      initialNumToRender={5}
       windowSize={7}
+      onContentSizeChange={scrollToInitialIndex}
       ListHeaderComponent={
-        <SelectionHint blocks={blocks} onCrop={() => dispatch({ type: 'setMode', mode: 'cropping' })} />
+        <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
+          <SelectionHint blocks={blocks} onCrop={() => dispatch({ type: 'setMode', mode: 'cropping' })} />
+        </View>
       }
       renderItem={({ item, index }) => (
         <BlockRow
-          block={item}
           blockIndex={index}
           blockCount={blocks.length}
           text={getBlockText(review, index)}
+          layout={item}
           isSelected={review.selectedIndexes.has(index)}
           dispatch={dispatch}
         />
       )}
-      onScrollToIndexFailed={({ index, averageItemLength }) => {
-        pendingIndexRef.current = index;
-        listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-      }}
-      onContentSizeChange={resumeScroll}
     />
   );
 }

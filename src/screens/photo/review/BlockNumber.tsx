@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Typography } from '../../../components/Typography';
 import type { Size } from '../geometry/viewport';
 
@@ -19,20 +19,23 @@ interface BlockNumberProps {
   blockIndex: number;
   blockCount: number;
   isSelected: boolean;
-  style?: ViewStyle;
+  /** With `top`, positions the badge absolutely. */
+  left?: number;
+  top?: number;
 }
 
 export const BlockNumber = memo(function BlockNumber({
   blockIndex,
   blockCount,
   isSelected,
-  style,
+  left,
+  top,
 }: BlockNumberProps): ReactElement {
   return (
     <View
       aria-hidden
       className={`items-center justify-center rounded-tag ${isSelected ? 'bg-accent' : 'bg-control'}`}
-      style={[getBadgeSize(blockCount), style]}
+      style={[getBadgeSize(blockCount), left !== undefined && [styles.positioned, { left, top }]]}
     >
       <Typography variant="footnoteLabel" color={isSelected ? 'onAccent' : 'ink'} allowFontScaling={false}>
         {blockIndex + 1}
@@ -40,3 +43,5 @@ export const BlockNumber = memo(function BlockNumber({
     </View>
   );
 });
+
+const styles = StyleSheet.create({ positioned: { position: 'absolute' } });

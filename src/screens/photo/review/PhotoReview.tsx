@@ -1,33 +1,27 @@
-import { useCallback, useMemo, useRef, type Dispatch, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Column } from '../../../components/Column';
-import { InlineMessage } from '../../../components/InlineMessage';
-import { getLengthError } from '../../../passage/passageLimit';
-import { ButtonBar } from '../ButtonBar';
-import { getSelectedText, type Review, type ReviewAction } from '../capture/review';
 import { getReviewLayout } from '../geometry/reviewLayout';
 import { useLayoutSize } from '../useLayoutSize';
 import { AnnotatedPhoto } from './AnnotatedPhoto';
 import { BlockEditor } from './BlockEditor';
 import { BlockList, type BlockListHandle } from './BlockList';
+import { ReviewButtons, type ReviewProps } from './ReviewButtons';
 import { SelectionBar } from './SelectionBar';
 
-interface PhotoReviewProps {
-  review: Review;
-  dispatch: Dispatch<ReviewAction>;
-  onRetake(): void;
-  onRead(text: string): void;
-}
+/** In points. While editing it is smaller, so that the photo stays visible above the keyboard. */
+const MIN_PANEL_HEIGHT = { selecting: 300, editing: 245 };
 
-export function PhotoReview({ review, dispatch, onRetake, onRead }: PhotoReviewProps): ReactElement {
+export function PhotoReview(props: ReviewProps): ReactElement {
+  const { review, dispatch } = props;
   const { photo } = review;
   const isEditing = review.mode === 'editing';
+  const minPanelHeight = isEditing ? MIN_PANEL_HEIGHT.editing : MIN_PANEL_HEIGHT.selecting;
   const [size, handleLayout] = useLayoutSize();
-  const layout = useMemo(() => size && getReviewLayout(photo.image, size), [photo.image, size]);
+  const layout = useMemo(
+    () => size && getReviewLayout(photo.image, size, minPanelHeight),
+    [photo.image, size, minPanelHeight],
+  );
   const listRef = useRef<BlockListHandle>(null);
-  const text = getSelectedText(review);
-  const lengthError = getLengthError(text);
 
   const handleTapBlock = useCallback(
     (blockIndex: number) => {
@@ -52,40 +46,19 @@ export function PhotoReview({ review, dispatch, onRetake, onRead }: PhotoReviewP
           onTapBlock={handleTapBlock}
         />
       )}
-      <View className="flex-1 bg-raised">
-        {isEditing ? (
-          <BlockEditor review={review} dispatch={dispatch} />
-        ) : (
-          <>
-            <SelectionBar review={review} dispatch={dispatch} />
-            <BlockList ref={listRef} review={review} dispatch={dispatch} />
-          </>
-        )}
-        <View className="border-t border-hairline">
-          {lengthError !== null && (
-            <Column className="px-gutter pt-3">
-              <InlineMessage message={lengthError} isError />
-            </Column>
+      {layout && (
+        <View className="flex-1 bg-raised">
+          {isEditing ? (
+            <BlockEditor review={review} dispatch={dispatch} />
+          ) : (
+            <>
+              <SelectionBar review={review} dispatch={dispatch} />
+              <BlockList ref={listRef} review={review} width={layout.panelWidth} dispatch={dispatch} />
+            </>
           )}
-          <ButtonBar>
-            {isEditing ? (
-              <Button
-                label="Done"
-                variant="secondary"
-                onPress={() => dispatch({ type: 'setMode', mode: 'selecting' })}
-              />
-            ) : (
-              <Button label="Retake" variant="secondary" onPress={onRetake} />
-            )}
-            <Button
-              label="Read this"
-              className="grow"
-              disabled={text === '' || lengthError !== null}
-              onPress={() => onRead(text)}
-            />
-          </ButtonBar>
+          <ReviewButtons {...props} />
         </View>
-      </View>
+      )}
     </View>
   );
 }

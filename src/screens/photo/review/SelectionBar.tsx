@@ -15,7 +15,7 @@ export function SelectionBar({ review, dispatch }: SelectionBarProps): ReactElem
   const blockCount = review.photo.blocks.length;
   const isAllSelected = review.selectedIndexes.size === blockCount;
   return (
-    <Column className="flex-row flex-wrap items-center gap-x-3 px-gutter">
+    <Column className="flex-row flex-wrap items-center gap-x-3 border-b border-hairline px-gutter">
       <Typography aria-live="polite" variant="footnoteLabel" color="muted" className="min-w-24 flex-1">
         {describeSelection(review)}
       </Typography>

@@ -12,13 +12,17 @@ import type { Size } from '../geometry/viewport';
 import { PhotoPreview } from '../PhotoPreview';
 import { useViewport, type PhotoTapHandler } from './useViewport';
 
+/** A pinch magnifies the overlay until it ends. Beyond this factor the labels would cover the text. */
+const MAX_LABEL_MAGNIFICATION = 1.5;
+
 interface ZoomablePhotoProps {
   image: PhotoImage;
   view: Size;
   focusedBox: BlockBox | undefined;
   onTap: PhotoTapHandler;
-  /** Returns content positioned in points on a photo of `scale` points per pixel. */
-  renderOverlay(scale: number): ReactNode;
+  /** Both return content positioned in points on a photo of `scale` points per pixel. */
+  renderOutlines(scale: number): ReactNode;
+  renderLabels(scale: number): ReactNode;
 }
 
 export function ZoomablePhoto({
@@ -26,7 +30,8 @@ export function ZoomablePhoto({
   view,
   focusedBox,
   onTap,
-  renderOverlay,
+  renderOutlines,
+  renderLabels,
 }: ZoomablePhotoProps): ReactElement {
   const bounds = useMemo(() => ({ image, view }), [image, view]);
   const { viewport, settledScale, isZoomed, gesture, toggleZoom } = useViewport(bounds, focusedBox, onTap);
@@ -43,6 +48,9 @@ export function ZoomablePhoto({
     height: image.height * settledScale,
     transform: [{ scale: 1 / settledScale }],
   };
+  const labelVisibility = useAnimatedStyle(() => ({
+    opacity: viewport.get().scale > settledScale * MAX_LABEL_MAGNIFICATION ? 0 : 1,
+  }));
 
   return (
     <View style={view}>
@@ -51,7 +59,10 @@ export function ZoomablePhoto({
           <Animated.View style={[styles.layer, photoSize, photoTransform]} testID="zoomable-photo">
             <PhotoPreview uri={image.uri} isFullResolution />
             <View aria-hidden style={[styles.layer, overlayStyle]}>
-              {renderOverlay(settledScale)}
+              {renderOutlines(settledScale)}
+              <Animated.View style={[StyleSheet.absoluteFill, labelVisibility]}>
+                {renderLabels(settledScale)}
+              </Animated.View>
             </View>
           </Animated.View>
         </View>
