@@ -23,6 +23,11 @@ const RESTORE_BATCH_LENGTH = 2000;
 /** A copied selection of more segments gets its ruby back in batches, not before the next paint. */
 const MAX_SEGMENTS_PER_FRAME = 30;
 
+/** Several batches can run between two frames, and their layout would add up to one long task. */
+function flushLayout(): void {
+  document.documentElement.getBoundingClientRect();
+}
+
 /** Keeps the ruby of one document in step with its text, in short tasks. */
 export class PageAnnotator {
   private readonly registry = new AnnotationRegistry();
@@ -125,6 +130,7 @@ export class PageAnnotator {
 
   private restoreBatch(): void {
     this.mutatePage(() => this.registry.restoreOldest(RESTORE_BATCH_LENGTH));
+    flushLayout();
     if (this.registry.textLength > 0) {
       this.scheduleStep();
       return;
@@ -146,6 +152,7 @@ export class PageAnnotator {
     this.mutatePage(() =>
       batch.forEach((paragraph, index) => this.renderParagraph(paragraph, spansByParagraph[index])),
     );
+    flushLayout();
 
     const annotatedRuns = batch
       .flatMap(paragraph => paragraph.parts.map(part => part.segment.run))

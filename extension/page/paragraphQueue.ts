@@ -1,7 +1,7 @@
 import type { AnnotationRegistry } from './annotationRegistry';
 import { collectParagraphs, type Paragraph } from './paragraphs';
 
-/** A batch is closed once it reaches this many characters, which bounds each task and layout. */
+/** Only a batch of one paragraph exceeds this many characters, which bounds each task and layout. */
 const BATCH_LENGTH = 500;
 /** Text within this many viewport sizes of the viewport is annotated ahead of scrolling. */
 const LOOKAHEAD_VIEWPORTS = 2;
@@ -86,16 +86,16 @@ export class ParagraphQueue {
     const batch: Paragraph[] = [];
     let batchLength = 0;
     for (const { block, paragraph } of this.iterateByPriority()) {
+      batchLength += paragraph.text.length;
+      if (batch.length > 0 && batchLength > BATCH_LENGTH) {
+        break;
+      }
       const paragraphs = this.getParagraphs(block);
       paragraphs.delete(paragraph);
       if (paragraphs.size === 0) {
         this.removeBlock(block);
       }
       batch.push(paragraph);
-      batchLength += paragraph.text.length;
-      if (batchLength >= BATCH_LENGTH) {
-        break;
-      }
     }
     return batch;
   }
