@@ -1,4 +1,6 @@
 import type { Morpheme } from '../analyzer/morpheme';
+import type { Role } from '../analyzer/wordClass';
+import type { PartOfSpeech } from '../token';
 
 /** What a morpheme forms a compound with on one side. */
 export enum Bond {
@@ -6,18 +8,30 @@ export enum Bond {
   Word,
   /** Two lone kanji are usually one word that the lexicon lacks. */
   Kanji,
+  /** On the left, a verb or number, which may or may not take a suffix. On the right, an inflection or さん. */
+  Grammatical,
 }
 
 /** The left and right `Bond` of a morpheme as one number below `ATTACHMENT_COUNT`. */
 export type Attachment = number;
 
-const BOND_COUNT = 3;
+const BOND_COUNT = 4;
 export const ATTACHMENT_COUNT = BOND_COUNT * BOND_COUNT;
 
 const FIRST_KATAKANA = 0x30a1;
 const FIRST_KANJI = 0x3400;
-/** IPADIC's adverbs, pronouns and adverbial nouns, which precede a word without joining it (昨日店で). */
-const FREE_CONNECTION_IDS = new Set([555, 1281, 1282, 1305, 1306, 1313, 1314]);
+export const HONORIFIC_CONNECTION_ID = 1302;
+const INFLECTION_ROLES = new Set<Role>(['inflection', 'teParticle', 'contractedVerb', 'ending']);
+const COMPOUNDING_PARTS_OF_SPEECH = new Set<PartOfSpeech>([
+  'noun',
+  'properNoun',
+  'number',
+  'naAdjective',
+  'prefix',
+  'suffix',
+]);
+/** IPADIC's adverbial and formal nouns, which precede a word without joining it (昨日店で). */
+const FREE_CONNECTION_IDS = new Set([1305, 1310, 1313, 1314]);
 
 enum Script {
   Other,
@@ -42,21 +56,48 @@ export function getScript(code: number): Script {
     : Script.Other;
 }
 
-function getBond(neighbour: Morpheme, adjacentCode: number): Bond {
-  if (getScript(adjacentCode) <= Script.Hiragana) {
-    return Bond.None;
-  }
+function getNounBond(neighbour: Morpheme, adjacentCode: number): Bond {
   return neighbour.end - neighbour.start === 1 && adjacentCode >= FIRST_KANJI ? Bond.Kanji : Bond.Word;
 }
 
+function findLeftBond(previous: Morpheme, adjacentCode: number): Bond {
+  const { pos } = previous.wordClass;
+  if (pos === 'verb' || previous.reading !== null) {
+    return Bond.Grammatical;
+  }
+  const isPolitePrefix = pos === 'prefix' && previous.ruby.length === 0;
+  const canJoin =
+    COMPOUNDING_PARTS_OF_SPEECH.has(pos) &&
+    !FREE_CONNECTION_IDS.has(previous.connectionId) &&
+    !isPolitePrefix;
+  return canJoin ? getNounBond(previous, adjacentCode) : Bond.None;
+}
+
+function findRightBond(morpheme: Morpheme, next: Morpheme, adjacentCode: number): Bond {
+  const { pos, role } = next.wordClass;
+  if (INFLECTION_ROLES.has(role) || next.connectionId === HONORIFIC_CONNECTION_ID) {
+    return Bond.Grammatical;
+  }
+  const canJoin =
+    getScript(adjacentCode) > Script.Hiragana &&
+    COMPOUNDING_PARTS_OF_SPEECH.has(pos) &&
+    !FREE_CONNECTION_IDS.has(morpheme.connectionId);
+  return canJoin ? getNounBond(next, adjacentCode) : Bond.None;
+}
+
 export function getAttachment(text: string, morphemes: readonly Morpheme[], index: number): Attachment {
-  const { start, end } = morphemes[index];
-  const canBondLeft = index > 0 && !FREE_CONNECTION_IDS.has(morphemes[index - 1].connectionId);
-  const next = index + 1 < morphemes.length ? morphemes[index + 1] : null;
-  // Speech drops the particle between a noun and its predicate (水飲む).
-  const canBondRight = next !== null && next.wordClass.role !== 'verb' && next.wordClass.role !== 'adjective';
-  const leftBond = canBondLeft ? getBond(morphemes[index - 1], text.charCodeAt(start - 1)) : Bond.None;
-  return leftBond + BOND_COUNT * (canBondRight ? getBond(next, text.charCodeAt(end)) : Bond.None);
+  const morpheme = morphemes[index];
+  const isLast = index + 1 === morphemes.length;
+  const leftBond =
+    index === 0 ? Bond.None : findLeftBond(morphemes[index - 1], text.charCodeAt(morpheme.start - 1));
+  const rightBond = isLast
+    ? Bond.None
+    : findRightBond(morpheme, morphemes[index + 1], text.charCodeAt(morpheme.end));
+  return leftBond + BOND_COUNT * rightBond;
+}
+
+export function isCompoundBond(bond: Bond): boolean {
+  return bond === Bond.Word || bond === Bond.Kanji;
 }
 
 export function getLeftBond(attachment: Attachment): Bond {

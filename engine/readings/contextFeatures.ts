@@ -1,5 +1,6 @@
 import type { Morpheme } from '../analyzer/morpheme';
-import { type Attachment, getLeftBond, getScript } from './attachment';
+import { PARTS_OF_SPEECH } from '../token';
+import { type Attachment, Bond, getLeftBond, getScript } from './attachment';
 
 /** The kinds of feature, in the order in which `extractFeatures` lists them. Only `Topic` repeats. */
 export enum Template {
@@ -17,6 +18,8 @@ export enum Template {
   NextCharacter,
   NextWord,
   NextWordAndCharacter,
+  NextTwoTags,
+  SentenceEnding,
   PreviousContent,
   NextContent,
   Topic,
@@ -24,10 +27,14 @@ export enum Template {
 
 const HASH_MASK = 0xffffff;
 const TEMPLATE_SHIFT = 24;
-/** Kanji and katakana words within this many morphemes of the same sentence indicate the topic. */
+export const TOPIC_TAG = Template.Topic << TEMPLATE_SHIFT;
+/** Words within this many morphemes of the same sentence indicate the topic. */
 const TOPIC_WINDOW = 8;
+const ENDING_LENGTH = 3;
 const WHITESPACE_CONNECTION_ID = 0;
 const FULL_STOP_CONNECTION_ID = 8;
+const PREFIX_CONNECTION_ID = 560;
+const NOUN_CONNECTION_ID = 1285;
 const FIRST_KATAKANA = 0x30a1;
 
 /** The result has 24 bits, so that interpreters keep all hash arithmetic in small integers. */
@@ -48,9 +55,22 @@ export function getTemplate(feature: number): Template {
   return feature >> TEMPLATE_SHIFT;
 }
 
-/** Features stop here, so a sentence reads the same alone, as in training, and inside a passage. */
 function isSentenceBoundary({ connectionId }: Morpheme): boolean {
   return connectionId === FULL_STOP_CONNECTION_ID || connectionId === WHITESPACE_CONNECTION_ID;
+}
+
+function isContentWord(text: string, { start, ruby, connectionId }: Morpheme): boolean {
+  return ruby.length > 0 || connectionId === NOUN_CONNECTION_ID || text.charCodeAt(start) >= FIRST_KATAKANA;
+}
+
+/** Adds a topic feature for each kanji of a run, the last first, and one for the whole run. */
+export function addKanjiFeatures(text: string, start: number, end: number, features: number[]): void {
+  for (let offset = end - 1; offset >= start; offset--) {
+    features[features.length] = TOPIC_TAG | text.charCodeAt(offset);
+  }
+  if (end - start > 1) {
+    features[features.length] = TOPIC_TAG | hashText(text, start, end);
+  }
 }
 
 /** Adds the topic features in `direction` (1 or -1) and returns that of the nearest content word. */
@@ -61,26 +81,27 @@ function addTopicFeatures(
   direction: number,
   features: number[],
 ): number {
-  const firstFeatureIndex = features.length;
-  const template = Template.Topic << TEMPLATE_SHIFT;
+  let nearestContent = 0;
   const stopIndex = Math.max(-1, Math.min(morphemes.length, index + direction * (TOPIC_WINDOW + 1)));
   for (let otherIndex = index + direction; otherIndex !== stopIndex; otherIndex += direction) {
     const other = morphemes[otherIndex];
     const { start, end, ruby } = other;
+    const featureCount = features.length;
     if (ruby.length > 0) {
-      for (let offset = ruby[0].end - 1; offset >= ruby[0].start; offset--) {
-        features[features.length] = template | text.charCodeAt(offset);
-      }
+      addKanjiFeatures(text, ruby[0].start, ruby[0].end, features);
     } else if (isSentenceBoundary(other)) {
       break;
-    } else if (end - start > 1 && text.charCodeAt(start) >= FIRST_KATAKANA) {
-      features[features.length] = template | hashText(text, start, end);
+    } else if (end - start > 1 || other.connectionId === PREFIX_CONNECTION_ID) {
+      features[features.length] = TOPIC_TAG | hashText(text, start, end);
+    }
+    if (nearestContent === 0 && features.length > featureCount && isContentWord(text, other)) {
+      nearestContent = features[featureCount] & HASH_MASK;
     }
   }
-  return features.length > firstFeatureIndex ? features[firstFeatureIndex] & HASH_MASK : 0;
+  return nearestContent;
 }
 
-/** Returns the context of the morpheme at `index` as hashes tagged with their template. */
+/** Returns the context of the morpheme at `index` of the sentence `text` as hashes tagged with their template. */
 export function extractFeatures(
   text: string,
   morphemes: readonly Morpheme[],
@@ -97,7 +118,7 @@ export function extractFeatures(
   const previousCode = previous === null ? 0 : text.charCodeAt(start - 1);
   const nextCode = next === null ? 0 : text.charCodeAt(end);
   // What follows a suffix says little about the same kanji as a word of its own.
-  const suffixSalt = getLeftBond(attachment) === 0 ? 0 : 1 << 20;
+  const suffixSalt = getLeftBond(attachment) === Bond.None ? 0 : 1 << 20;
   const features = [
     0,
     attachment,
@@ -113,6 +134,10 @@ export function extractFeatures(
     nextCode ^ suffixSalt,
     hashText(text, start, nextEnd) ^ suffixSalt,
     hashText(text, end, next !== null && nextEnd < text.length ? nextEnd + 1 : nextEnd),
+    hashText(text, end, nextEnd) ^
+      (index + 2 < morphemes.length ? PARTS_OF_SPEECH.indexOf(morphemes[index + 2].wordClass.pos) << 16 : 0),
+    // The last characters of a sentence tell formal writing (である。) from speech (だよ。).
+    hashText(text, Math.max(0, text.length - ENDING_LENGTH), text.length),
     0,
     0,
   ];

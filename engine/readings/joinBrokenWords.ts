@@ -1,8 +1,9 @@
 import { findTokenEnd } from '../analyzer/groupMorphemes';
 import { mapPath, type PathFinder } from '../analyzer/lattice';
-import type { Morpheme, MorphemeDecoder } from '../analyzer/morpheme';
+import type { MorphemeDecoder } from '../analyzer/morpheme';
 import { type MappedText, replaceMatches } from '../text/mappedText';
-import { isJapanese } from '../text/script';
+import { isJapanese, isKanji } from '../text/script';
+import type { PartOfSpeech } from '../token';
 
 /** `wrap` is a line break that only the width of the page caused. */
 type GapKind = 'wrap' | 'prose' | 'list';
@@ -11,7 +12,7 @@ const WHITESPACE_PATTERN = /\s+/g;
 const LINE_BREAK_PATTERN = /\r\n?|\n/;
 /** Tabs, blank lines and wide runs of spaces separate on purpose. */
 const JOINABLE_GAP_PATTERN = /^(?:[ \u00a0\u3000]{1,2}|[ \u3000]*(?:\r\n?|\n) *)$/;
-const PROSE_PATTERN = /[。、!?をはが]|です|ます/;
+const PROSE_PATTERN = /[。、!?を]|[一-鿿ァ-ー][はがにへ]|です|ます|した/;
 const SENTENCE_PUNCTUATION_PATTERN = /[。、]/;
 /** How many characters on each side are searched for the lines around a gap. */
 const LINE_WINDOW = 80;
@@ -37,14 +38,19 @@ function classifyGap(text: string, start: number, end: number, isLineBreak: bool
   return isProse ? 'prose' : 'list';
 }
 
-/** Whether `right` needs `left` to be read or grouped correctly although they are two morphemes. */
-function dependsOnPrevious(left: Morpheme, right: Morpheme, isSpaceInProse: boolean): boolean {
-  const { pos } = right.wordClass;
-  return (
-    findTokenEnd([left, right], 0) === 2 ||
-    (isSpaceInProse &&
-      (pos === 'suffix' || pos === 'particle' || (pos === 'properNoun' && left.wordClass.pos === pos)))
+/** Whether prose reads better with `left` and `right` adjacent, although they are two words. */
+function isLinkedInProse(left: PartOfSpeech, right: PartOfSpeech, isLineBreak: boolean): boolean {
+  const isFullName = left === 'properNoun' && right === 'properNoun';
+  return left === 'particle' || right === 'particle' || (!isLineBreak && (right === 'suffix' || isFullName));
+}
+
+/** Returns the single characters that are spaced out around a gap (非 常 口), or ''. */
+function findSpacedLetters(text: string, start: number, end: number): string {
+  const before = /(?:^|\s)((?:[ぁ-鿿][ \u3000]+)*[ぁ-鿿])$/.exec(
+    text.slice(Math.max(0, start - 2 * WORD_WINDOW), start),
   );
+  const after = /^(?:[ぁ-鿿][ \u3000]+)*[ぁ-鿿](?!\S)/.exec(text.slice(end, end + 2 * WORD_WINDOW));
+  return before && after ? (before[1] + after[0]).replace(WHITESPACE_PATTERN, '') : '';
 }
 
 /** Removes the line breaks and spaces that interrupt a word or a wrapped sentence, and keeps those of lists. */
@@ -64,9 +70,21 @@ export function joinBrokenWords(
     );
     const morphemes = mapPath(endNode, decoder.decodeMorpheme);
     const index = morphemes.findIndex(morpheme => morpheme.start === gapOffset);
+    if (index < 0) {
+      return true;
+    }
+    const [left, right] = [morphemes[index - 1], morphemes[index]];
+    const isOneToken = findTokenEnd([left, right], 0) === 2;
     return (
-      index < 0 || dependsOnPrevious(morphemes[index - 1], morphemes[index], kind === 'prose' && !isLineBreak)
+      isOneToken ||
+      (kind === 'prose' && isLinkedInProse(left.wordClass.pos, right.wordClass.pos, isLineBreak))
     );
+  }
+
+  /** Signs and menus space out short words, but 山 川 海 is a list. */
+  function isOneWord(letters: string): boolean {
+    const [word, ...others] = mapPath(findBestPath(letters), decoder.decodeMorpheme);
+    return others.length === 0 && word?.ruby.length > 0 && word.wordClass.pos !== 'properNoun';
   }
 
   function shouldRemoveGap(gap: string, start: number): boolean {
@@ -82,6 +100,9 @@ export function joinBrokenWords(
     }
     // Typographers put a space between digits and their counter (3 人) in lists too.
     const kind = isAfterDigit && gap === ' ' ? 'prose' : classifyGap(text, start, end, isLineBreak);
+    if (kind === 'list' && isKanji(text.charCodeAt(end))) {
+      return !isLineBreak && isOneWord(findSpacedLetters(text, start, end));
+    }
     return kind === 'wrap' || isInsideWord(start, end, kind, isLineBreak);
   }
 

@@ -21,8 +21,8 @@ export function restoreStretchedWords(mapped: MappedText, findBestPath: PathFind
     const [character] = stretch;
     const before = text.slice(Math.max(0, offset - WORD_WINDOW), offset);
     const after = text.slice(offset + stretch.length, offset + stretch.length + WORD_WINDOW);
-    // After a kanji and before anything but okurigana, the dash is a range (月〜金).
-    if (character >= '一' && /[ー〜]/.test(stretch[1]) && !/^[ぁ-ん]/.test(after)) {
+    // After a kanji and before anything but okurigana, a wave dash is a range (月〜金).
+    if (character >= '一' && stretch[1] === '〜' && !/^[ぁ-ん]/.test(after)) {
       return stretch;
     }
     const spellings = [stretch, stretch.slice(0, 2), character, character + getLengtheningKana(character)];

@@ -1,3 +1,5 @@
+import type { TextRange } from '../token';
+
 /** An edited copy of a source text, with the source range of each of its code units. */
 export interface MappedText {
   text: string;
@@ -11,14 +13,10 @@ interface Shortening {
   replacementLength: number;
 }
 
-/** Maps the inclusive `start` of a range in `mapped.text` to the source text. */
-export function getSourceStart(mapped: MappedText, start: number): number {
-  return mapped.sourceRanges === null ? start : mapped.sourceRanges.starts[start];
-}
-
-/** Maps the exclusive `end` of a non-empty range in `mapped.text` to the source text. */
-export function getSourceEnd(mapped: MappedText, end: number): number {
-  return mapped.sourceRanges === null ? end : mapped.sourceRanges.ends[end - 1];
+/** Turns the non-empty `range`, which is relative to `offset` of `mapped.text`, into its source range. */
+export function moveToSource({ sourceRanges }: MappedText, range: TextRange, offset: number): void {
+  range.start = sourceRanges === null ? offset + range.start : sourceRanges.starts[offset + range.start];
+  range.end = sourceRanges === null ? offset + range.end : sourceRanges.ends[offset + range.end - 1];
 }
 
 function shortenRanges(mapped: MappedText, shortenings: Shortening[]): MappedText['sourceRanges'] {
@@ -27,15 +25,15 @@ function shortenRanges(mapped: MappedText, shortenings: Shortening[]): MappedTex
   let copiedEnd = 0;
   const copyRanges = (end: number): void => {
     for (let offset = copiedEnd; offset < end; offset++) {
-      starts.push(getSourceStart(mapped, offset));
-      ends.push(getSourceEnd(mapped, offset + 1));
+      starts.push(mapped.sourceRanges?.starts[offset] ?? offset);
+      ends.push(mapped.sourceRanges?.ends[offset] ?? offset + 1);
     }
   };
   for (const { offset, matchLength, replacementLength } of shortenings) {
     copyRanges(offset + replacementLength);
     copiedEnd = offset + matchLength;
     if (replacementLength > 0) {
-      ends[ends.length - 1] = getSourceEnd(mapped, copiedEnd);
+      ends[ends.length - 1] = mapped.sourceRanges?.ends[copiedEnd - 1] ?? copiedEnd;
     }
   }
   copyRanges(mapped.text.length);

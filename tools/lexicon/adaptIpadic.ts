@@ -1,3 +1,5 @@
+import { CONNECTION_ID_COUNT } from '../../engine/analyzer/lexiconFormat';
+import { HONORIFIC_CONNECTION_ID } from '../../engine/readings/attachment';
 import { containsKanji } from '../../engine/text/script';
 import type { CharacterCategory, LexiconRow, LexiconSource } from './ipadic';
 import { dropRemovedWords } from './removedWords';
@@ -5,6 +7,9 @@ import { toLexiconKey } from './variantKanji';
 
 /** Keeps a word spelled with variant kanji (眞, a name) from outranking the standard spelling's own. */
 const VARIANT_SPELLING_COST = 2500;
+
+const PERSONAL_NAME_IDS = [1290, 1291];
+const HONORIFIC_DISCOUNT = 1500;
 
 /** Code unit ranges that IPADIC's char.def omits or assigns wrongly. */
 const CATEGORY_RANGES: [name: string, firstCode: number, lastCode: number][] = [
@@ -45,6 +50,15 @@ function adaptCategory(category: CharacterCategory, defaultCategory: CharacterCa
   }
 }
 
+/** A word before さん is a name even if it is a common noun elsewhere (平野さん). */
+function adaptConnectionCosts(connectionCosts: Int16Array): Int16Array<ArrayBuffer> {
+  const adapted = connectionCosts.slice();
+  for (const nameId of PERSONAL_NAME_IDS) {
+    adapted[HONORIFIC_CONNECTION_ID * CONNECTION_ID_COUNT + nameId] -= HONORIFIC_DISCOUNT;
+  }
+  return adapted;
+}
+
 function isUsable({ surface, reading, conjugationForm }: LexiconRow): boolean {
   if (!containsKanji(surface)) {
     // Latin entries would split words into letters.
@@ -64,7 +78,7 @@ export function adaptIpadic(ipadic: LexiconSource): LexiconSource {
   });
   return {
     rows: dropRemovedWords(rows.filter(isUsable)),
-    connectionCosts: ipadic.connectionCosts,
+    connectionCosts: adaptConnectionCosts(ipadic.connectionCosts),
     categories: ipadic.categories.map(category => adaptCategory(category, ipadic.categories[0])),
     characterCategories: adaptCharacterCategories(ipadic),
   };

@@ -1,9 +1,18 @@
-import { type Attachment, getLeftBond, getRightBond } from '../../engine/readings/attachment';
+import {
+  type Attachment,
+  Bond,
+  getLeftBond,
+  getRightBond,
+  isCompoundBond,
+} from '../../engine/readings/attachment';
 import { toKatakana } from '../../engine/text/kana';
-import { computeShare, voiceReading } from './compoundCounts';
+import { voiceReading } from './compoundShares';
 import type { EdictWord } from './edictWords';
 import { isAffix, isName, type LexiconRow } from './ipadic';
 import type { ReadingEvidence } from './readingCandidates';
+
+const SHARE_BUCKET_COUNT = 5;
+const MAX_TIED_COST_GAP = 500;
 
 function describePosition(row: LexiconRow): string {
   if (row.conjugationType !== '*') {
@@ -29,7 +38,7 @@ function describeSupport(entryRow: LexiconRow, candidate: LexiconRow): string {
   if (candidate.tag !== entryRow.tag) {
     return describePosition(candidate);
   }
-  return candidate.cost - entryRow.cost < 500 ? 'tied' : 'costlier';
+  return candidate.cost - entryRow.cost < MAX_TIED_COST_GAP ? 'tied' : 'costlier';
 }
 
 function describeReadingType(
@@ -45,8 +54,8 @@ function describeReadingType(
   return isVoiced ? 'voiced' : 'plain';
 }
 
-function describeShare(counts: Map<string, number> | undefined, reading: string): string {
-  return counts === undefined ? 'none' : String(Math.ceil(5 * computeShare(counts, reading)));
+function describeShare(shares: Map<string, number> | undefined, reading: string): string {
+  return shares === undefined ? 'none' : String(Math.ceil(SHARE_BUCKET_COUNT * (shares.get(reading) ?? 0)));
 }
 
 /** Returns the space-separated properties of `candidate` that do not name its word. */
@@ -64,8 +73,8 @@ export function describeCandidate(
     word?.usage ?? 'absent',
     ['suf', 'pref'].filter(affix => word?.posCodes.some(code => code.endsWith(affix))).join('+'),
     describeReadingType(candidate, evidence),
-    describeShare(evidence.compoundCounts.initial.get(surface), reading),
-    describeShare(evidence.compoundCounts.final.get(surface), reading),
+    describeShare(evidence.compoundShares.initial.get(surface), reading),
+    describeShare(evidence.compoundShares.final.get(surface), reading),
   ].join(' ');
 }
 
@@ -73,19 +82,37 @@ export function describeCandidate(
 export function listPriorFeatures(traits: string, attachment: Attachment): string[] {
   const [size, position, support, usage, affixCodes, readingType, initialShare, finalShare] =
     traits.split(' ');
-  const sides = `${Math.sign(getLeftBond(attachment))}${Math.sign(getRightBond(attachment))}`;
+  const bonds = [getLeftBond(attachment), getRightBond(attachment)];
+  const sides = bonds.map(bond => (isCompoundBond(bond) ? Bond.Word : bond)).join('');
+  const isInCompound = bonds.some(isCompoundBond);
+  const isDefault = support.startsWith('default');
+  const rules = {
+    listed: support === 'default-own' && (size === 'word' || !isInCompound),
+    unboundRendaku: readingType === 'voiced' && !isDefault && usage !== 'common' && bonds[0] === Bond.None,
+    // An inflection needs a verb before it, and an honorific a name.
+    wrongWordClass:
+      /conjugated|person/.test(position) &&
+      bonds[1] === Bond.Grammatical &&
+      /attested|word|fix/.test(support),
+  };
+  const learnedSupport = /own|corrected/.test(support) ? 'default-ipadic' : support;
+  // EDICT omits names, so its evidence means something else for them.
+  const kind = /person|name/.test(position) ? `${size}-name` : size;
   return [
-    `support:${support}`,
-    `support:${support},${size},${position}`,
-    `support:${support},${size},${position},${sides}`,
-    `default:${support.startsWith('default')},${size},${attachment}`,
-    `usage:${usage}`,
-    `usage:${usage},${size},${position}`,
-    `usage:${usage},${size},${sides}`,
+    ...Object.entries(rules).flatMap(([name, applies]) => (applies ? [`rule:${name}`] : [])),
+    `support:${learnedSupport}`,
+    `support:${learnedSupport},${size},${position}`,
+    `support:${learnedSupport},${size},${position},${sides}`,
+    `default:${isDefault},${kind}`,
+    `default:${isDefault},${kind},${attachment}`,
+    `usage:${usage},${kind}`,
+    `usage:${usage},${kind},${position}`,
+    `usage:${usage},${kind},${isInCompound}`,
     `affix:${affixCodes},${sides}`,
+    `type:${readingType},${kind},${isInCompound}`,
     `type:${readingType},${size},${attachment}`,
     `type:${readingType},${size},${position},${sides}`,
-    `initial:${initialShare},${size},${sides}`,
-    `final:${finalShare},${size},${sides}`,
+    ...(isCompoundBond(bonds[1]) ? [`initial:${initialShare},${kind}`] : []),
+    ...(isCompoundBond(bonds[0]) ? [`final:${finalShare},${kind}`] : []),
   ];
 }

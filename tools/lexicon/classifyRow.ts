@@ -25,7 +25,7 @@ const POS_BY_TAG_PREFIX: [string, PartOfSpeech][] = [
 ];
 
 const INFLECTION_LEMMAS = new Set('た たい ない ぬ ん ます う まい へん ひん り き けり'.split(' '));
-const ASPECT_VERB_LEMMAS = new Set('いる ある おる おく しまう みる いく ゆく 行く くる 来る'.split(' '));
+const ASPECT_VERB_LEMMAS = new Set('いる ある おる おく しまう みる いく ゆく くる'.split(' '));
 const CONTRACTED_VERB_LEMMAS = new Set(
   'てる でる とる どる とく どく てく でく ちゃう じゃう ちまう じまう る く なさる'.split(' '),
 );
@@ -74,12 +74,22 @@ function findRole(row: LexiconRow): Role {
   return tag === '名詞,サ変接続' ? 'suruNoun' : 'standalone';
 }
 
-export function deriveSuffixRule(from: string, to: string): SuffixRule {
+function deriveSuffixRule(from: string, to: string): SuffixRule {
   let stemLength = 0;
   while (stemLength < from.length && from[stemLength] === to[stemLength]) {
     stemLength++;
   }
   return { removedLength: from.length - stemLength, suffix: to.slice(stemLength) };
+}
+
+function deriveLemmaReadingRule(row: LexiconRow, { removedLength, suffix }: SuffixRule): SuffixRule {
+  if (row.lemmaReading !== undefined) {
+    return deriveSuffixRule(row.reading, row.lemmaReading);
+  }
+  // The kanji of 来る changes its reading with the conjugation form.
+  return row.conjugationType === 'カ変・来ル'
+    ? { removedLength: removedLength + 1, suffix: `く${suffix}` }
+    : { removedLength, suffix: toHiragana(suffix) };
 }
 
 export function classifyRow(row: LexiconRow): WordClass {
@@ -90,10 +100,6 @@ export function classifyRow(row: LexiconRow): WordClass {
     // An unknown word has an empty surface here and any characters in a text.
     hasKatakana: row.surface === '' || /[ァ-ヶ]/.test(row.surface),
     lemmaRule,
-    // The kanji of 来る changes its reading with the conjugation form.
-    lemmaReadingRule:
-      row.conjugationType === 'カ変・来ル'
-        ? { removedLength: lemmaRule.removedLength + 1, suffix: `く${lemmaRule.suffix}` }
-        : { removedLength: lemmaRule.removedLength, suffix: toHiragana(lemmaRule.suffix) },
+    lemmaReadingRule: deriveLemmaReadingRule(row, lemmaRule),
   };
 }

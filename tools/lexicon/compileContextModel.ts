@@ -10,7 +10,9 @@ import type { WordEncoder } from './wordEncoder';
 
 type LabelIndexer = (stem: string, label: string) => number;
 
-const MAX_LOAD_FACTOR = 0.5;
+const MAX_LOAD_FACTOR = 0.6;
+/** A reading with a weight this large was the right one somewhere in training. */
+const MIN_EVIDENCE_WEIGHT = 16;
 
 function computeStemKey(stem: string): number {
   return computeFeatureKey(0, hashText(stem, 0, stem.length));
@@ -61,6 +63,11 @@ export function compileContextModel(
   const weightedStems = new Set(
     [...model.wordWeights.keys()].map(stemAndLabel => stemAndLabel.split(' ')[0]),
   );
+  const learnedReadings = new Set(
+    [...model.wordWeights]
+      .filter(([, weights]) => [...weights.values()].some(weight => weight >= MIN_EVIDENCE_WEIGHT))
+      .map(([stemAndLabel]) => stemAndLabel),
+  );
   const distinctTraits = [...new Set(candidates.flat().map(candidate => candidate.traits))];
   const priorOffsets = new Map(distinctTraits.map((traits, index) => [traits, index * ATTACHMENT_COUNT]));
 
@@ -73,7 +80,9 @@ export function compileContextModel(
     const stem = getStem(entryRows[entry].surface);
     const listOffset = candidateLists.length;
     candidateLists.push(weightedStems.has(stem) ? computeStemKey(stem) : 0, list.length);
-    for (const { row, label, traits, isOffered } of list) {
+    for (const { row, label, traits, offer } of list) {
+      const isOffered =
+        offer === 'always' || (offer === 'ifLearned' && learnedReadings.has(`${stem} ${label}`));
       const flagAndLabel = (Number(isOffered) << 8) | getLabelIndex(stem, label);
       candidateLists.push(encoder.encodeWord(row), priorOffsets.get(traits)!, flagAndLabel);
     }

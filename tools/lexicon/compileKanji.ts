@@ -27,14 +27,14 @@ function buildKanjiGrades(kanjiEntries: KanjiEntry[]): Uint8Array<ArrayBuffer> {
 }
 
 /** The record starts with the on reading that EDICT's compounds use most. */
-function formatReadings(kanji: KanjiEntry, { compoundCounts }: ReadingEvidence): string {
+function formatReadings(kanji: KanjiEntry, { compoundShares }: ReadingEvidence): string {
   const cleanReading = (reading: string): string => toHiragana(reading.replaceAll('-', ''));
-  const countUses = (reading: string): number =>
-    (compoundCounts.initial.get(kanji.literal)?.get(reading) ?? 0) +
-    (compoundCounts.final.get(kanji.literal)?.get(reading) ?? 0);
+  const sumShares = (reading: string): number =>
+    (compoundShares.initial.get(kanji.literal)?.get(reading) ?? 0) +
+    (compoundShares.final.get(kanji.literal)?.get(reading) ?? 0);
   const onReadings = kanji.onReadings
     .map(cleanReading)
-    .sort((left, right) => countUses(right) - countUses(left));
+    .sort((left, right) => sumShares(right) - sumShares(left));
   const kunReadings = kanji.kunReadings.map(cleanReading);
   return [onReadings[0] ?? kunReadings[0].split('.')[0], ...kunReadings].join(' ');
 }

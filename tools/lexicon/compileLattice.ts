@@ -15,6 +15,9 @@ export interface CompiledLattice {
 
 /** Among rows with one surface and connection id, only the cheapest can be on a best path. */
 function selectLatticeRows(rows: LexiconRow[]): LexiconRow[] {
+  if (rows.length === 1) {
+    return rows;
+  }
   return rows
     .toSorted((left, right) => left.cost - right.cost)
     .filter((row, _, sorted) => sorted.find(other => other.connectionId === row.connectionId) === row);

@@ -5,15 +5,22 @@ import { PARADIGMS_BY_POS_CODE, type RowFactory, TAGS_BY_POS_CODE } from './rowF
 
 const MAX_COSTS: Record<EdictWord['usage'], number> = {
   common: 6000,
-  ordinary: 7500,
-  usuallyKana: 8000,
-  rare: 9500,
+  ordinary: 8000,
+  usuallyKana: 8500,
+  rare: 10_500,
 };
 /** IPADIC's verbs cost more than its nouns, and a lone kanji must not break up compounds. */
 const CONJUGATED_OR_SINGLE_KANJI_COST = 2000;
 /** A longer compound stays split into its parts if they already give its reading. */
 const MAX_REDUNDANT_LENGTH = 4;
 const MAX_WORD_LENGTH = 10;
+const HOMOGRAPH_COST = 1500;
+/** A phrase like 時の間 or 上の方 is far more often three words. */
+const RELATIONAL_PHRASE_PATTERN = /の[間方上下中内外後前人日手目物者]$/;
+
+function joinReadings(parts: LexiconRow[]): string {
+  return parts.map(part => part.reading).join('');
+}
 
 function selectPosCode({ posCodes }: EdictWord): string | undefined {
   const supportedCodes = posCodes.filter(code => code in TAGS_BY_POS_CODE || code in PARADIGMS_BY_POS_CODE);
@@ -23,55 +30,116 @@ function selectPosCode({ posCodes }: EdictWord): string | undefined {
   return supportedCodes[0] ?? (posCodes.length === 1 && posCodes[0] === 'exp' ? 'n' : undefined);
 }
 
-function isCoveredByRows(word: EdictWord, posCode: string, rows: LexiconRow[]): boolean {
-  if (posCode in PARADIGMS_BY_POS_CODE) {
-    const dictionaryForms = rows.filter(row => row.conjugationForm === '基本形');
-    return dictionaryForms.some(row => word.usage !== 'common' || row.reading === word.reading);
-  }
-  return rows.some(row => !isName(row) && (!isAffix(row) || posCode.endsWith('suf') || posCode === 'pref'));
-}
-
 /** Describes how a word relates to its `parts`, which predicts how often it matches by accident. */
-function describeShape(word: EdictWord, parts: LexiconRow[]): string {
-  if (parts.some(part => /^助/.test(part.tag))) {
+function describeShape({ surface, reading }: EdictWord, parts: LexiconRow[], isHomograph: boolean): string {
+  if (parts.some(part => part.tag.startsWith('助'))) {
     return 'phrase';
   }
-  if (parts.length === 1) {
-    return parts[0].surface === '' ? 'unknown' : 'homograph';
+  if (isHomograph) {
+    return 'homograph';
   }
-  return /[ぁ-ゖ]/.test(word.surface) ? 'okurigana' : `kanji${Math.min(word.surface.length, 4)}`;
+  if (reading === joinReadings(parts)) {
+    return 'redundant';
+  }
+  return /[ぁ-ゖ]/.test(surface) ? 'okurigana' : `kanji${Math.min(surface.length, MAX_REDUNDANT_LENGTH)}`;
 }
 
-function createWordRows(words: EdictWord[], base: CompiledLattice, factory: RowFactory): LexiconRow[] {
-  const { surface } = words[0];
-  const parts = factory.segment(surface);
-  const partsReading = parts.map(part => part.reading).join('');
-  const rankWord = (word: EdictWord): number =>
-    100 * USAGES.indexOf(word.usage) - word.senseCount - (word.reading === partsReading ? 10 : 0);
-  const [word] = words.toSorted((left, right) => rankWord(left) - rankWord(right));
-  const posCode = selectPosCode(word);
-  if (posCode === undefined || isCoveredByRows(word, posCode, base.rowsBySurface.get(surface) ?? [])) {
-    return [];
-  }
-  const shape = describeShape(word, parts);
-  const isConjugated = posCode in PARADIGMS_BY_POS_CODE;
+function isWorthAdding(word: EdictWord, parts: LexiconRow[], shape: string): boolean {
   const isExpression = word.posCodes[0] === 'exp';
-  const isRedundant = word.reading === partsReading;
-  const isShortCompound =
-    surface.length <= MAX_REDUNDANT_LENGTH && parts.some(part => part.surface.length === 1);
-  if (isExpression && (isRedundant || shape === 'phrase')) {
+  if (shape === 'phrase') {
+    const isAccidental = word.usage !== 'common' && RELATIONAL_PHRASE_PATTERN.test(word.surface);
+    return !isExpression && !isAccidental && word.reading !== joinReadings(parts);
+  }
+  if (shape === 'redundant') {
+    return (
+      !isExpression &&
+      word.surface.length <= MAX_REDUNDANT_LENGTH &&
+      parts.some(part => part.surface.length === 1)
+    );
+  }
+  return shape !== 'homograph' || word.usage !== 'rare';
+}
+
+/** Keeps an uncommon verb from becoming the default of a form that it shares with an IPADIC verb. */
+function yieldToHomographs(row: LexiconRow, base: CompiledLattice): LexiconRow {
+  const homographs = (base.rowsBySurface.get(row.surface) ?? []).filter(
+    other => other.conjugationType !== '*',
+  );
+  return { ...row, cost: Math.max(row.cost, ...homographs.map(other => other.cost + HOMOGRAPH_COST)) };
+}
+
+function createConjugatedRows(
+  word: EdictWord,
+  posCode: string,
+  base: CompiledLattice,
+  factory: RowFactory,
+): LexiconRow[] {
+  const { surface, reading, usage } = word;
+  const isKnown = base.rowsBySurface
+    .get(surface)
+    ?.some(row => row.conjugationForm === '基本形' && (usage === 'rare' || row.reading === reading));
+  if (isKnown || word.posCodes[0] === 'exp') {
     return [];
   }
-  if (isRedundant && (shape === 'phrase' || !(isShortCompound || isConjugated || parts.length === 1))) {
+  const parts = factory.split(surface);
+  if (describeShape(word, parts, false) === 'phrase' && reading === joinReadings(parts)) {
+    return [];
+  }
+  const maxCost = MAX_COSTS[usage] + CONJUGATED_OR_SINGLE_KANJI_COST;
+  const rows = factory.createRows({
+    surface,
+    reading,
+    posCode,
+    origin: `edict-${usage}-conjugated`,
+    maxCost,
+    outranks: 'parts',
+  });
+  return usage === 'common' ? rows : rows.map(row => yieldToHomographs(row, base));
+}
+
+/** IPADIC prices some of its own compounds (運転手, 単行本) above their parts. */
+function repriceCompound(row: LexiconRow, factory: RowFactory): LexiconRow[] {
+  const isCompound = row.tag.startsWith('名詞') && /^[^ぁ-ゖ]{2}./.test(row.surface);
+  const cost = isCompound ? factory.priceAgainstParts(row) : row.cost;
+  return cost < row.cost ? [{ ...row, cost }] : [];
+}
+
+/** `words` share a surface. Only the likeliest gets a row; the others become its candidates. */
+function createUninflectedRows(
+  words: EdictWord[],
+  edict: EdictIndex,
+  base: CompiledLattice,
+  factory: RowFactory,
+): LexiconRow[] {
+  const { surface } = words[0];
+  const homographs = base.rowsBySurface.get(surface) ?? [];
+  const isAffixWord = words.every(word => /suf|pref/.test(selectPosCode(word)!));
+  const [knownRow] = homographs
+    .filter(row => !isName(row) && (isAffixWord || !isAffix(row)))
+    .sort((left, right) => left.cost - right.cost);
+  if (knownRow !== undefined) {
+    return repriceCompound(knownRow, factory);
+  }
+  const parts = factory.split(surface);
+  const rankWord = ({ usage, senseCount, reading, posCodes }: EdictWord): number =>
+    100 * USAGES.indexOf(usage) -
+    (reading === joinReadings(parts) ? 10 : 0) -
+    (posCodes[0] === 'int' ? 0 : senseCount);
+  const [word] = words.toSorted((left, right) => rankWord(left) - rankWord(right));
+  const { reading, usage } = word;
+  const shape = describeShape(word, parts, homographs.length > 0);
+  // Without its own row, 竜田揚げ would be read as 竜田揚 (たつたあげ) and a stray げ.
+  const hasClippedSpelling = edict.get(surface.slice(0, -1))?.some(clipped => clipped.reading === reading);
+  if (!hasClippedSpelling && !isWorthAdding(word, parts, shape)) {
     return [];
   }
   return factory.createRows({
     surface,
-    reading: word.reading,
-    posCode,
-    origin: `edict-${word.usage}-${isRedundant ? 'redundant' : shape}`,
-    maxCost:
-      MAX_COSTS[word.usage] + (isConjugated || surface.length === 1 ? CONJUGATED_OR_SINGLE_KANJI_COST : 0),
+    reading,
+    posCode: selectPosCode(word)!,
+    origin: `edict-${usage}-${shape}`,
+    maxCost: MAX_COSTS[usage] + (surface.length === 1 ? CONJUGATED_OR_SINGLE_KANJI_COST : 0),
+    outranks: usage === 'common' ? 'partsAndHomographs' : 'parts',
   });
 }
 
@@ -79,5 +147,12 @@ function createWordRows(words: EdictWord[], base: CompiledLattice, factory: RowF
 export function createEdictRows(edict: EdictIndex, base: CompiledLattice, factory: RowFactory): LexiconRow[] {
   return [...edict]
     .filter(([surface]) => surface.length <= MAX_WORD_LENGTH)
-    .flatMap(([, words]) => createWordRows(words, base, factory));
+    .flatMap(([, words]) => {
+      const conjugated = words.filter(word => (selectPosCode(word) ?? '') in PARADIGMS_BY_POS_CODE);
+      const uninflected = words.filter(word => (selectPosCode(word) ?? '') in TAGS_BY_POS_CODE);
+      return [
+        ...conjugated.flatMap(word => createConjugatedRows(word, selectPosCode(word)!, base, factory)),
+        ...(uninflected.length > 0 ? createUninflectedRows(uninflected, edict, base, factory) : []),
+      ];
+    });
 }

@@ -37,6 +37,14 @@ function classifyUsage(entry: EdictEntry): EdictWord['usage'] {
   return entry.senses[0].tags.includes('uk') || entry.formTags.includes('iK') ? 'usuallyKana' : 'ordinary';
 }
 
+/** Ruby spells a loanword's long vowel in kana where EDICT has that form too (ぎょうざ, not ぎょーざ). */
+function respellLongVowels(homographs: EdictWord[]): void {
+  for (const word of homographs.filter(({ reading }) => reading.includes('ー'))) {
+    const respelled = word.reading.replaceAll('ー', 'う');
+    word.reading = homographs.some(other => other.reading === respelled) ? respelled : word.reading;
+  }
+}
+
 /** Returns the EDICT words that contain kanji, by surface. */
 export function readEdictIndex(): EdictIndex {
   const words = readEdictEntries()
@@ -49,7 +57,9 @@ export function readEdictIndex(): EdictIndex {
       senseCount: entry.senses.length,
     }))
     .filter(word => /^[ぁ-ゖー]+$/.test(word.reading) && /^[ぁ-ゖァ-ヺー々〆一-鿿]+$/.test(word.surface));
-  return groupBy(words, word => word.surface);
+  const index = groupBy(words, word => word.surface);
+  index.forEach(respellLongVowels);
+  return index;
 }
 
 export function findEdictWord(row: LexiconRow, edict: EdictIndex): EdictWord | undefined {

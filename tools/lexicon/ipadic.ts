@@ -20,6 +20,8 @@ export interface LexiconRow {
   conjugationType: string;
   conjugationForm: string;
   lemma: string;
+  /** Set where the reading of the lemma does not follow from `reading` (痛ぇ いてぇ). */
+  lemmaReading?: string;
   /** Where the row comes from. Rows of one origin share learned cost adjustments. */
   origin: string;
 }
@@ -45,6 +47,13 @@ function readLines(fileName: string): string[] {
   return readFileSync(join(SOURCE_DIRECTORY, fileName), 'utf8').trimEnd().split('\n');
 }
 
+const internedStrings: Record<string, string> = {};
+
+/** Sharing the few distinct tags among all rows saves memory and makes comparing them cheap. */
+function internString(text: string): string {
+  return (internedStrings[text] ??= text);
+}
+
 function parseRow(line: string): LexiconRow {
   const fields = line.split(',');
   return {
@@ -52,12 +61,9 @@ function parseRow(line: string): LexiconRow {
     reading: toHiragana(fields[11] ?? ''),
     connectionId: Number(fields[1]),
     cost: Number(fields[3]),
-    tag: fields
-      .slice(4, 8)
-      .filter(field => field !== '*')
-      .join(','),
-    conjugationType: fields[8],
-    conjugationForm: fields[9],
+    tag: internString(fields.slice(4, 8).join(',').replaceAll(',*', '')),
+    conjugationType: internString(fields[8]),
+    conjugationForm: internString(fields[9]),
     lemma: fields[10],
     origin: 'ipadic',
   };

@@ -4,7 +4,7 @@ import { containsKanji } from '../../engine/text/script';
 import type { KanjiEntry } from '../edrdg/kanjidic';
 import type { RubySpan } from '../../engine/token';
 import { describeCandidate } from './candidateTraits';
-import { type CompoundCounts, computeShare } from './compoundCounts';
+import type { CompoundShares } from './compoundShares';
 import { type EdictIndex, type EdictWord, findEdictWord } from './edictWords';
 import { isAffix, isName, type LexiconRow } from './ipadic';
 
@@ -12,7 +12,7 @@ export interface ReadingEvidence {
   rowsBySurface: Map<string, LexiconRow[]>;
   edict: EdictIndex;
   kanji: Map<string, KanjiEntry>;
-  compoundCounts: CompoundCounts;
+  compoundShares: CompoundShares;
 }
 
 /** A reading that the context model may give a lexicon entry. */
@@ -23,7 +23,8 @@ export interface Candidate {
   label: string;
   /** See `describeCandidate`. */
   traits: string;
-  isOffered: boolean;
+  /** Whether a token lists this as an alternative reading. `ifLearned` needs evidence from training. */
+  offer: 'always' | 'ifLearned' | 'never';
 }
 
 const MAX_CANDIDATE_COUNT = 10;
@@ -42,16 +43,18 @@ function canSubstitute(entryRow: LexiconRow, row: LexiconRow): boolean {
   }
   return (
     row.conjugationForm === entryRow.conjugationForm ||
+    // 臭い is an adjective and a noun.
+    (row.surface.endsWith('い') && [row, entryRow].some(({ tag }) => tag === '名詞,一般')) ||
     (NOMINAL_FORMS.has(row.conjugationForm) && NOMINAL_FORMS.has(entryRow.conjugationForm))
   );
 }
 
 /** Returns the readings that EDICT gives `surface` as a word or as a part of compounds. */
-function listAttestedReadings(surface: string, { edict, kanji, compoundCounts }: ReadingEvidence): string[] {
+function listAttestedReadings(surface: string, { edict, kanji, compoundShares }: ReadingEvidence): string[] {
   const words = (edict.get(surface) ?? []).filter(word => word.usage !== 'rare');
-  const compoundReadings = [compoundCounts.final.get(surface), compoundCounts.initial.get(surface)].flatMap(
-    counts =>
-      [...(counts?.keys() ?? [])].filter(reading => computeShare(counts, reading) >= MIN_COMPOUND_SHARE),
+  const compoundReadings = [compoundShares.final.get(surface), compoundShares.initial.get(surface)].flatMap(
+    shares =>
+      [...(shares ?? [])].filter(([, share]) => share >= MIN_COMPOUND_SHARE).map(([reading]) => reading),
   );
   const onReadings = kanji.get(surface)?.onReadings.slice(0, 1).map(toHiragana) ?? [];
   return [...compoundReadings, ...onReadings, ...words.map(word => word.reading)];
@@ -77,26 +80,33 @@ function listCandidateRows(entryRow: LexiconRow, evidence: ReadingEvidence): Lex
     .slice(0, MAX_CANDIDATE_COUNT);
 }
 
-/** Whether the Word sheet offers `candidate` as another reading of `entryRow`. */
-function isOffered(entryRow: LexiconRow, candidate: LexiconRow, word: EdictWord | undefined): boolean {
-  if (candidate.conjugationForm !== entryRow.conjugationForm) {
-    return false;
+function assessOffer(
+  entryRow: LexiconRow,
+  candidate: LexiconRow,
+  word: EdictWord | undefined,
+): Candidate['offer'] {
+  if (isName(entryRow) && isName(candidate)) {
+    return candidate.tag === entryRow.tag ? 'always' : 'never';
   }
-  if (isName(entryRow)) {
-    return candidate.tag === entryRow.tag;
+  const affixCodes = word?.posCodes.filter(code => /suf|pref|ctr/.test(code)) ?? [];
+  const fitsPosition = isAffix(entryRow)
+    ? affixCodes.length > 0
+    : affixCodes.length !== word?.posCodes.length;
+  if (word === undefined || !fitsPosition || candidate.conjugationForm !== entryRow.conjugationForm) {
+    return candidate === entryRow ? 'always' : 'never';
   }
-  const isAffixOnly = word?.posCodes.every(code => /suf|pref|ctr/.test(code));
-  return (
-    word !== undefined &&
-    word.usage !== 'rare' &&
-    (isAffix(entryRow) || !isAffixOnly) &&
-    (word.usage === 'common' || candidate.origin !== 'attested' || candidate.surface.length > 1)
-  );
+  return word.usage === 'common' || candidate === entryRow ? 'always' : 'ifLearned';
 }
 
 /** Returns the candidates of `entryRow`, its own reading first, or none if it has no other reading. */
 export function listCandidates(entryRow: LexiconRow, evidence: ReadingEvidence): Candidate[] {
-  const rows = containsKanji(entryRow.surface) ? listCandidateRows(entryRow, evidence) : [];
+  const { surface } = entryRow;
+  // Most entries fail this test, which is far cheaper than listing their candidates.
+  const mayBeAmbiguous =
+    surface.length === 1 ||
+    evidence.edict.has(surface) ||
+    evidence.rowsBySurface.get(surface)?.some(row => row.reading !== entryRow.reading);
+  const rows = mayBeAmbiguous && containsKanji(surface) ? listCandidateRows(entryRow, evidence) : [];
   if (rows.length < 2) {
     return [];
   }
@@ -108,7 +118,7 @@ export function listCandidates(entryRow: LexiconRow, evidence: ReadingEvidence):
       ruby,
       label: ruby.map(span => span.reading).join(''),
       traits: describeCandidate(entryRow, row, word, evidence),
-      isOffered: isOffered(entryRow, row, word),
+      offer: assessOffer(entryRow, row, word),
     };
   });
 }

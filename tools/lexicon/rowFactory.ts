@@ -1,4 +1,4 @@
-import { createPathFinder, mapPath } from '../../engine/analyzer/lattice';
+import { createPathFinder, type LatticeNode, mapPath } from '../../engine/analyzer/lattice';
 import { CONNECTION_ID_COUNT } from '../../engine/analyzer/lexiconFormat';
 import type { CompiledLattice } from './compileLattice';
 import { groupBy } from './groupBy';
@@ -10,13 +10,18 @@ export interface NewWord {
   /** A key of `TAGS_BY_POS_CODE` or `PARADIGMS_BY_POS_CODE`. */
   posCode: string;
   origin: string;
-  /** The cost, unless a lower one is needed to beat the word's parts. */
+  /** The cost, unless a lower one is needed to beat what the word `outranks`. */
   maxCost: number;
+  outranks: 'nothing' | 'parts' | 'partsAndHomographs';
 }
 
 export interface RowFactory {
   /** Returns the rows of the best path through `surface` in the base lattice. */
   segment(surface: string): LexiconRow[];
+  /** Like `segment`, for the best path that splits `surface`. */
+  split(surface: string): LexiconRow[];
+  /** Returns the cost at which `row` beats its parts between all usual neighbours. */
+  priceAgainstParts(row: LexiconRow): number;
   /** Returns one row, or one per conjugation form. */
   createRows(word: NewWord): LexiconRow[];
 }
@@ -63,25 +68,50 @@ export const PARADIGMS_BY_POS_CODE: Record<string, string> = {
 };
 
 /** How much cheaper a new word is than its parts, so that it also wins between other neighbours. */
-const COMPOUND_DISCOUNT = 1500;
+const COMPOUND_DISCOUNT = 700;
 const MIN_COST = 1000;
+export const PROHIBITIVE_COST = 100_000;
+/** Connection ids of the usual neighbours of a noun: the text boundary, は, の and を. */
+const NOUN_NEIGHBOUR_IDS = [0, 261, 368, 156];
 
 /** Returns a factory of rows that are priced against the words of `base`. */
 export function createRowFactory(base: CompiledLattice): RowFactory {
   const findBestPath = createPathFinder(base.sections);
-  const { connectionCosts } = base.sections;
+  const getConnectionCost = (leftId: number, rightId: number): number =>
+    base.sections.connectionCosts[rightId * CONNECTION_ID_COUNT + leftId];
   const templates = groupBy(base.entryRows, row =>
     row.conjugationType === '*' ? row.tag : `${row.lemma} ${row.conjugationType}`,
   );
 
-  function computeCost(word: NewWord, connectionId: number): number {
-    // Two-kanji names are so many that beating their parts would turn ordinary affix pairs into names.
-    if (word.origin.startsWith('enamdict') && word.surface.length <= 2) {
-      return word.maxCost;
+  const findPathWithout = (surface: string, isExcluded: (row: LexiconRow) => boolean): LatticeNode =>
+    findBestPath(surface, (entry, start, end) =>
+      end - start === surface.length && isExcluded(base.entryRows[entry]) ? PROHIBITIVE_COST : 0,
+    );
+  const listRows = (endNode: LatticeNode): LexiconRow[] => mapPath(endNode, entry => base.entryRows[entry]);
+
+  function priceAgainstPath({ tag, connectionId }: LexiconRow, endNode: LatticeNode): number {
+    const parts = listRows(endNode);
+    const [firstId, lastId] = [parts[0].connectionId, parts.at(-1)!.connectionId];
+    const partsCost = endNode.pathCost - getConnectionCost(0, firstId) - getConnectionCost(lastId, 0);
+    const neighbourIds = tag.startsWith('名詞') ? NOUN_NEIGHBOUR_IDS : [0];
+    const leftMargins = neighbourIds.map(
+      id => getConnectionCost(id, firstId) - getConnectionCost(id, connectionId),
+    );
+    const rightMargins = neighbourIds.map(
+      id => getConnectionCost(lastId, id) - getConnectionCost(connectionId, id),
+    );
+    return Math.max(
+      MIN_COST,
+      partsCost + Math.min(...leftMargins) + Math.min(...rightMargins) - COMPOUND_DISCOUNT,
+    );
+  }
+
+  function computeCost({ surface, reading, maxCost, outranks }: NewWord, template: LexiconRow): number {
+    if (outranks === 'nothing') {
+      return maxCost;
     }
-    const boundaryCost = connectionCosts[connectionId * CONNECTION_ID_COUNT] + connectionCosts[connectionId];
-    const breakEvenCost = findBestPath(word.surface).pathCost - boundaryCost;
-    return Math.min(word.maxCost, Math.max(MIN_COST, breakEvenCost - COMPOUND_DISCOUNT));
+    const endNode = findPathWithout(surface, row => outranks === 'parts' || row.reading === reading);
+    return Math.min(maxCost, priceAgainstPath(template, endNode));
   }
 
   function conjugate(word: NewWord, forms: LexiconRow[]): LexiconRow[] {
@@ -90,7 +120,7 @@ export function createRowFactory(base: CompiledLattice): RowFactory {
     if (!word.surface.endsWith(dictionaryForm.surface.slice(-endingLength))) {
       return [];
     }
-    const cost = computeCost(word, dictionaryForm.connectionId);
+    const cost = computeCost(word, dictionaryForm);
     return forms.map(form => {
       const ending = form.surface.slice(form.lemma.length - endingLength);
       const surface = word.surface.slice(0, -endingLength) + ending;
@@ -100,7 +130,13 @@ export function createRowFactory(base: CompiledLattice): RowFactory {
   }
 
   return {
-    segment: surface => mapPath(findBestPath(surface), entry => base.entryRows[entry]),
+    segment: surface => listRows(findBestPath(surface)),
+    split: surface => listRows(findPathWithout(surface, () => true)),
+    priceAgainstParts: row =>
+      priceAgainstPath(
+        row,
+        findPathWithout(row.surface, () => true),
+      ),
     createRows(word) {
       if (word.posCode in PARADIGMS_BY_POS_CODE) {
         return conjugate(word, templates.get(PARADIGMS_BY_POS_CODE[word.posCode])!);
@@ -112,7 +148,7 @@ export function createRowFactory(base: CompiledLattice): RowFactory {
           ...template,
           surface,
           reading,
-          cost: computeCost(word, template.connectionId),
+          cost: computeCost(word, template),
           lemma: surface,
           origin,
         },

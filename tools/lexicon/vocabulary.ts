@@ -2,7 +2,7 @@ import { readKanjiEntries } from '../edrdg/kanjidic';
 import { adaptIpadic } from './adaptIpadic';
 import { createClippedAdjectives } from './clippedAdjectives';
 import { type CompiledLattice, compileLattice } from './compileLattice';
-import { countCompoundReadings } from './compoundCounts';
+import { computeCompoundShares } from './compoundShares';
 import { correctDefaultReadings } from './defaultReadings';
 import { createEdictRows } from './edictRows';
 import { readEdictIndex } from './edictWords';
@@ -29,8 +29,12 @@ export function buildVocabulary(names: NewWord[] = readListedWords(NAMES_PATH, '
 
   const ownWords = readListedWords('lexicon/words.txt', 'own');
   const ownLemmas = new Set(ownWords.map(word => word.surface));
+  const nameSurfaces = new Set(names.filter(name => name.posCode !== 'place').map(name => name.surface));
   const importedRows = [
-    ...createEdictRows(edict, base, factory),
+    // A well-known personal name (中原 なかはら) outranks an uncommon word with its spelling.
+    ...createEdictRows(edict, base, factory).filter(
+      row => row.origin.startsWith('edict-common') || !nameSurfaces.has(row.surface),
+    ),
     ...names.flatMap(name => createNameRows(name, base, factory)),
     ...createClippedAdjectives(edict, base),
   ];
@@ -43,7 +47,7 @@ export function buildVocabulary(names: NewWord[] = readListedWords(NAMES_PATH, '
     ...compileLattice({ ...ipadic, rows }),
     edict,
     kanji: new Map(kanjiEntries.map(entry => [entry.literal, entry])),
-    compoundCounts: countCompoundReadings(edict, kanjiEntries),
+    compoundShares: computeCompoundShares(edict, kanjiEntries),
   };
   return { ...evidence, candidates: evidence.entryRows.map(row => listCandidates(row, evidence)) };
 }

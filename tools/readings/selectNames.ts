@@ -3,9 +3,10 @@ import { readFileSync } from 'node:fs';
 import { toHiragana } from '../../engine/text/kana';
 import { exitWithUsageError } from '../commandLine';
 import { writeDataLines } from '../lexicon/dataFiles';
+import { findEdictWord } from '../lexicon/edictWords';
 import { groupBy } from '../lexicon/groupBy';
 import { isName } from '../lexicon/ipadic';
-import { createRowFactory, type NewWord, TAGS_BY_POS_CODE } from '../lexicon/rowFactory';
+import { createRowFactory, type NewWord, type RowFactory, TAGS_BY_POS_CODE } from '../lexicon/rowFactory';
 import { toLexiconKey } from '../lexicon/variantKanji';
 import { buildVocabulary, NAMES_PATH, type Vocabulary } from '../lexicon/vocabulary';
 
@@ -32,10 +33,23 @@ const COSTS_BY_POS_CODE: Record<string, number> = {
   name: 8000,
 };
 /** A place is better known the larger the unit that is named after it. */
-const WEIGHTS_BY_PLACE_SUFFIX: Record<string, number> = { 県: 50, 市: 20, 区: 20, 駅: 5, 郡: 3, 温泉: 3 };
-const LANDMARK_PATTERN = /^..+([市区郡村駅山岳川島湖寺城港湾峠]|神社|神宮|大社|温泉|半島|高原|街道)$/;
+const PLACE_SUFFIXES: Record<string, { readings: string[]; weight: number }> = {
+  県: { readings: ['けん'], weight: 100 },
+  市: { readings: ['し'], weight: 30 },
+  区: { readings: ['く'], weight: 20 },
+  駅: { readings: ['えき'], weight: 5 },
+  郡: { readings: ['ぐん'], weight: 5 },
+  温泉: { readings: ['おんせん'], weight: 3 },
+  町: { readings: ['まち', 'ちょう'], weight: 1 },
+};
+const LANDMARK_PATTERN =
+  /^.[市区]$|^[^ァ-ン]{2,3}([市区郡村駅山岳川島湖寺城港湾峠]|神社|神宮|大社|温泉|半島|高原|街道)$/;
 const MIN_NEW_PLACE_WEIGHT = 5;
 const MIN_WEIGHT = 2;
+const CORRECTION_RATIO = 2;
+const MIN_WELL_KNOWN_WEIGHT = 10;
+/** Suffixes whose reading differs from name to name, so that the context model cannot be left to pick it. */
+const VARIABLE_SUFFIX_PATTERN = /..[町村島山寺]$/;
 
 function readNames(path: string): Name[] {
   const lines = new TextDecoder('euc-jp').decode(readFileSync(path)).split('\n');
@@ -48,40 +62,46 @@ function readNames(path: string): Name[] {
 }
 
 function listUses(name: Name, namesBySurface: Map<string, Name[]>): Use[] {
+  const isPlace = name.kinds.includes('p') || name.kinds.includes('st');
   const uses: Use[] = [];
   for (let length = 1; length < name.surface.length; length++) {
     const surface = name.surface.slice(0, length);
     const rest = name.surface.slice(length);
-    const [reading] = (namesBySurface.get(surface) ?? [])
-      .map(head => head.reading)
-      .filter(headReading => name.reading.slice(0, -rest.length).startsWith(headReading))
-      .sort((left, right) => right.length - left.length);
-    if (reading === undefined) {
+    const suffix = PLACE_SUFFIXES[rest];
+    const suffixReading = suffix?.readings.find(reading => name.reading.endsWith(reading));
+    if (isPlace && suffixReading !== undefined) {
+      uses.push({
+        surface,
+        reading: name.reading.slice(0, -suffixReading.length),
+        posCode: 'place',
+        weight: suffix.weight,
+      });
       continue;
     }
-    const restReading = name.reading.slice(reading.length);
-    if (name.kinds.includes('h') && namesBySurface.get(rest)?.some(given => given.reading === restReading)) {
-      uses.push(
-        { surface, reading, posCode: 'surname', weight: 1 },
-        { surface: rest, reading: restReading, posCode: 'given', weight: 1 },
-      );
-    } else if ((name.kinds.includes('p') || name.kinds.includes('st')) && (length > 1 || rest === '市')) {
-      uses.push({ surface, reading, posCode: 'place', weight: WEIGHTS_BY_PLACE_SUFFIX[rest] ?? 1 });
+    for (const { reading } of namesBySurface.get(surface) ?? []) {
+      const tail = namesBySurface.get(rest)?.find(other => reading + other.reading === name.reading);
+      if (tail !== undefined && name.kinds.includes('h')) {
+        uses.push(
+          { surface, reading, posCode: 'surname', weight: 1 },
+          { ...tail, posCode: 'given', weight: 1 },
+        );
+      } else if (tail !== undefined && isPlace && length > 1) {
+        uses.push({ surface, reading, posCode: 'place', weight: 1 });
+      }
     }
-  }
-  if (name.kinds.includes('st') && name.surface.length > 2 && name.reading.endsWith('えき')) {
-    uses.push({
-      surface: name.surface.slice(0, -1),
-      reading: name.reading.slice(0, -2),
-      posCode: 'place',
-      weight: MIN_NEW_PLACE_WEIGHT,
-    });
   }
   return uses;
 }
 
 function toNewWord({ surface, reading }: Pick<Name, 'surface' | 'reading'>, posCode: string): NewWord {
-  return { surface, reading, posCode, origin: 'enamdict', maxCost: COSTS_BY_POS_CODE[posCode] };
+  return {
+    surface,
+    reading,
+    posCode,
+    origin: 'enamdict',
+    maxCost: COSTS_BY_POS_CODE[posCode],
+    outranks: 'parts',
+  };
 }
 
 /** `uses` share a surface and a kind. Returns their usual reading if `vocabulary` lacks or contradicts it. */
@@ -93,14 +113,27 @@ function selectUsualReading(uses: Use[], vocabulary: Vocabulary): NewWord[] {
   const rows = (vocabulary.rowsBySurface.get(surface) ?? []).toSorted(
     (left, right) => left.cost - right.cost,
   );
+  const word = toNewWord({ surface, reading }, posCode);
+  if (rows.length === 0) {
+    return surface.length > 1 && weight >= (posCode === 'place' ? MIN_NEW_PLACE_WEIGHT : 1) ? [word] : [];
+  }
+  const isWellKnown = weight >= MIN_WELL_KNOWN_WEIGHT;
   const rivals = rows.filter(
-    row => row.tag === TAGS_BY_POS_CODE[posCode] || (isName(row) && !/人名|地域/.test(row.tag)),
+    row =>
+      row.tag === TAGS_BY_POS_CODE[posCode] || (isWellKnown && isName(row) && !/人名|地域/.test(row.tag)),
   );
-  const defaults = [...groupBy(rivals, row => row.tag).values()].map(([row]) => row.reading);
-  const isNew =
-    rows.length === 0 && surface.length > 1 && weight >= (posCode === 'place' ? MIN_NEW_PLACE_WEIGHT : 1);
-  const isCorrection = defaults.some(other => weight >= MIN_WEIGHT + (weights.get(other) ?? 0));
-  return isNew || isCorrection ? [toNewWord({ surface, reading }, posCode)] : [];
+  const isCorrection = [...groupBy(rivals, row => row.tag).values()].some(
+    ([defaultRow]) =>
+      findEdictWord(defaultRow, vocabulary.edict)?.usage !== 'common' &&
+      weight >= MIN_WEIGHT + CORRECTION_RATIO * (weights.get(defaultRow.reading) ?? 0),
+  );
+  const losesToRareWord =
+    posCode !== 'place' && rows.some(row => /^edict-(?!common)/.test(row.origin) && row.reading !== reading);
+  const losesToParts =
+    VARIABLE_SUFFIX_PATTERN.test(surface) && rows.some(row => isName(row) && row.reading === reading);
+  return isCorrection || (isWellKnown && losesToRareWord) || (weight >= MIN_NEW_PLACE_WEIGHT && losesToParts)
+    ? [word]
+    : [];
 }
 
 function selectWholeName(name: Name): NewWord[] {
@@ -115,30 +148,39 @@ function selectWholeName(name: Name): NewWord[] {
   return isLandmark ? [toNewWord(name, 'place')] : [];
 }
 
+/** `homographs` share a surface. It is needed only if its parts do not reliably give one of its readings. */
+function selectIrregularName(homographs: Name[], vocabulary: Vocabulary, factory: RowFactory): NewWord[] {
+  const { surface } = homographs[0];
+  const words = homographs.flatMap(selectWholeName);
+  const isMunicipality = /[市区]$/.test(surface);
+  const rows = vocabulary.rowsBySurface.get(surface) ?? [];
+  if (words.length === 0 || (surface.length <= 2 && !isMunicipality) || !rows.every(isName)) {
+    return [];
+  }
+  const partsReading = factory
+    .segment(surface)
+    .map(row => row.reading)
+    .join('');
+  const agreeingWords = words.filter(word => word.reading === partsReading);
+  if (agreeingWords.length > 0) {
+    return isMunicipality || surface.endsWith('島') ? agreeingWords : [];
+  }
+  return vocabulary.edict.has(surface) || (rows.length > 0 && !isMunicipality) ? [] : words.slice(0, 1);
+}
+
 function selectNames(names: Name[]): NewWord[] {
   const namesBySurface = groupBy(names, name => name.surface);
-  const uses = groupBy(
-    names.flatMap(name => listUses(name, namesBySurface)),
-    use => use.posCode + use.surface,
-  );
+  const uses = names.flatMap(name => listUses(name, namesBySurface));
   const withoutNames = buildVocabulary([]);
-  const parts = [...uses.values()].flatMap(group => selectUsualReading(group, withoutNames));
-
-  // A whole name is needed only where its parts do not give one of its readings.
+  const parts = [...groupBy(uses, use => use.posCode + use.surface).values()].flatMap(group =>
+    selectUsualReading(group, withoutNames),
+  );
   const withParts = buildVocabulary(parts);
-  const { segment } = createRowFactory(withParts);
-  const wholeNames = [...namesBySurface].flatMap(([surface, homographs]) => {
-    const words =
-      surface.length > 1 && !withParts.rowsBySurface.has(surface) ? homographs.flatMap(selectWholeName) : [];
-    const partsReading =
-      words.length > 0
-        ? segment(surface)
-            .map(row => row.reading)
-            .join('')
-        : '';
-    return words.some(word => word.reading === partsReading) ? [] : words.slice(0, 1);
-  });
-  return [...parts, ...wholeNames];
+  const factory = createRowFactory(withParts);
+  return [
+    ...parts,
+    ...[...namesBySurface.values()].flatMap(group => selectIrregularName(group, withParts, factory)),
+  ];
 }
 
 const enamdictPath =
@@ -146,7 +188,7 @@ const enamdictPath =
 const lines = [...groupBy(selectNames(readNames(enamdictPath)), word => word.posCode)].flatMap(
   ([posCode, words]) => [
     `[${posCode} ${COSTS_BY_POS_CODE[posCode]}]`,
-    ...words.map(word => `${word.surface} ${word.reading}`).sort(),
+    ...words.map(word => `${word.surface}=${word.reading}`).sort(),
   ],
 );
 writeDataLines(NAMES_PATH, 'Selected from ENAMDICT (EDRDG) by tools/readings/selectNames.ts.', lines);
