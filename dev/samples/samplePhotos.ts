@@ -1,4 +1,4 @@
-export interface SamplePhoto {
+interface SamplePhoto {
   label: string;
   url: string;
 }

@@ -129,8 +129,11 @@ test.each(['light', 'dark'] as const)(
     await pickFile(page, getSamplePath('sign.jpg'));
     await expectAccessibleState("Couldn't read the text");
     await setSwitches(page, { recognizer: 'normal' });
+    // Delaying the OCR worker's script keeps the progress state on screen.
+    const workerRoute = new Promise(resolve => page.context().route(/ocrWorker/, resolve));
     await pressButton(page, 'Try again');
-    await expectAccessibleState('Reading the photo');
+    await expectAccessibleState('Reading photo');
+    await (await workerRoute).continue();
     await waitForRecognition(page);
     await page.getByRole('checkbox').last().click();
     await expectAccessibleState('Select all');

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Crop from 'lucide-react-native/icons/crop';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, type ReactElement } from 'react';
@@ -8,7 +9,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useHardwareBack } from '../../navigation/useHardwareBack';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import type { CaptureState } from './capture/captureStore';
-import type { ReviewMode } from './capture/review';
+import { hasUnselectedEdits, type ReviewMode } from './capture/review';
 import { CaptureStep } from './CaptureStep';
 import { DISCARD_MESSAGES } from './messages';
 import { useCapture } from './useCapture';
@@ -36,6 +37,11 @@ export function PhotoScreen({ navigation }: ScreenProps<'Photo'>): ReactElement 
   useHardwareBack(hasPhoto, capture.stepBack);
   // The iOS back swipe would compete with dragging the photo, and discard it without asking.
   useEffect(() => navigation.setOptions({ gestureEnabled: !hasPhoto }), [navigation, hasPhoto]);
+  // Back on Reading removes this screen too. Only the edits that were read are safe in History.
+  usePreventRemove(review !== null && hasUnselectedEdits(review), ({ data }) => {
+    navigation.popTo('Photo');
+    capture.confirmDiscard('leave', () => navigation.dispatch(data.action));
+  });
 
   function openReading(text: string): void {
     dispatch({ type: 'readSelection' });

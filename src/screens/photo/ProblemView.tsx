@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { StatusView } from '../../components/StatusView';
+import { MAX_FONT_SCALE } from '../../theme/tokens';
 import { ButtonBar } from './ButtonBar';
 import { PROBLEM_MESSAGES, type Problem } from './messages';
 import { PhotoPreview } from './PhotoPreview';
@@ -15,16 +16,17 @@ interface ProblemViewProps {
 }
 
 export function ProblemView({ problem, imageUri, onRetake, onRetry }: ProblemViewProps): ReactElement {
-  const isImageReadable = problem !== 'unreadableImage';
+  const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE.bar;
+  const isImageShown = problem !== 'unreadableImage' && !hasLargeText;
   const isRetryPrimary = problem === 'recognizerFailed';
   return (
     <>
-      {isImageReadable && (
+      {isImageShown && (
         <View className="h-1/3">
           <PhotoPreview uri={imageUri} />
         </View>
       )}
-      <View className={`flex-1 ${isImageReadable ? 'bg-raised' : 'bg-ground'}`}>
+      <View className={`flex-1 ${isImageShown ? 'bg-raised' : 'bg-ground'}`}>
         <StatusView {...PROBLEM_MESSAGES[problem]} />
         <ButtonBar>
           <Button

@@ -51,7 +51,7 @@ export function RecognitionProgress({ imageUri, onCancel }: RecognitionProgressP
         {/* Cancel is on the left, where a double tap on the previous step's main button misses it. */}
         <ButtonBar>
           <Button label="Cancel" variant="secondary" onPress={onCancel} />
-          <ProgressLabel label="Reading the photo…" className="flex-1 justify-center" />
+          <ProgressLabel label="Reading photo…" className="grow justify-center" />
         </ButtonBar>
       </View>
     </>

@@ -21,10 +21,10 @@ function Introduction(): ReactElement {
     <ScrollView contentContainerClassName="grow" alwaysBounceVertical={false}>
       <Column className="grow gap-2 px-gutter pb-4 pt-2">
         <Typography role="heading" variant="headline">
-          {"Read what's in\nfront of you"}
+          Read what's in front&nbsp;of&nbsp;you
         </Typography>
         <Typography variant="detail" color="muted">
-          Horizontal or vertical text. The photo stays on this phone.
+          Horizontal or vertical text. The photo stays on this device.
         </Typography>
         <View className="mx-1.5 mt-5 min-h-32 grow items-center justify-center">
           <CornerBrackets radius={RADII.button} />

@@ -54,7 +54,7 @@ export const DISCARD_MESSAGES = {
   crop: 'Cropping reads the photo again, which replaces the text you edited.',
   rotate: 'Rotating reads the photo again, which replaces the text you edited.',
   retake: 'A new photo replaces the text you edited.',
-  leave: 'Going back closes this photo and the text you edited.',
+  leave: 'Going back closes this photo and discards the text you edited.',
 };
 
 export type DiscardReason = keyof typeof DISCARD_MESSAGES;

@@ -17,6 +17,8 @@ export interface Capture extends CaptureState, Pick<CaptureStore, 'pickPhoto' | 
   rotatePhoto(photo: RecognizedPhoto): void;
   cropPhoto(photo: RecognizedPhoto, region: ImageRegion): void;
   stepBack(): void;
+  /** Runs `action` at once when there are no edits, otherwise after a confirmation. */
+  confirmDiscard(reason: DiscardReason, action: () => void): void;
   discardPrompt: { isOpen: boolean; reason: DiscardReason; onConfirm(): void; onCancel(): void } | null;
 }
 
@@ -90,6 +92,7 @@ export function useCapture(): Capture {
     rotatePhoto,
     cropPhoto,
     stepBack,
+    confirmDiscard,
     discardPrompt: prompt && {
       isOpen: prompt.isOpen,
       reason: prompt.reason,

@@ -1,8 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ServiceError } from '../../../src/services/serviceError';
+import { reopenStore } from '../../app/store/support';
 import { createRecognizerStandIn } from '../../stand-ins/recognizer';
 import { pressButton } from '../support/renderApp';
-import { layOutReview, listSelectedTexts, queryHeading, renderPhotoScreen, renderReview } from './support';
+import {
+  layOutReview,
+  listSelectedTexts,
+  queryHeading,
+  renderPhotoScreen,
+  renderReview,
+  tapPhoto,
+} from './support';
 
 test('a denied camera offers the system settings', async () => {
   const { photos, system } = await renderPhotoScreen();
@@ -24,7 +32,7 @@ test('a device without a camera suggests the library', async () => {
 test('recognition shows the photo and can be cancelled', async () => {
   await renderPhotoScreen({ recognizer: { read: () => new Promise(() => {}) } });
   await pressButton('Camera');
-  expect(screen.getByText('Reading the photo…')).toBeOnTheScreen();
+  expect(screen.getByText('Reading photo…')).toBeOnTheScreen();
   expect(screen.getByLabelText('Your photo').props.source).toEqual({ uri: 'file:///camera.jpg' });
   await pressButton('Cancel');
   expect(screen.getByRole('button', { name: 'Camera' })).toBeOnTheScreen();
@@ -71,4 +79,14 @@ test('going Home from Reading deletes the temporary images', async () => {
   expect(photos.deleteImage).not.toHaveBeenCalled();
   await pressButton('Back');
   expect(photos.deleteImage).toHaveBeenCalledWith('file:///camera.jpg.upright');
+});
+
+test('Read this saves the selected text with the source photo', async () => {
+  const { storage } = await renderReview();
+  await tapPhoto(150, 45);
+  await pressButton('Read this');
+  await act(async () => jest.runOnlyPendingTimers());
+  expect(reopenStore(storage).listSummaries('all', 10)).toMatchObject([
+    { preview: '本日休業', source: 'photo' },
+  ]);
 });

@@ -8,6 +8,7 @@ import {
   listSelectedTexts,
   queryHeading,
   renderReview,
+  tapPhoto,
 } from './support';
 
 /** Uses the system's back action on Android, and the title bar on iOS. */
@@ -72,4 +73,21 @@ test('Back asks before closing an edited photo', async () => {
   expect(queryHeading('Discard your edits?')).toBeOnTheScreen();
   await (Platform.OS === 'android' ? goBack() : pressButton('Keep edits'));
   expect(listSelectedTexts()[0]).toBe('本日開店');
+});
+
+test('Back from Reading goes Home without asking when every edit was read', async () => {
+  await renderEditedReview();
+  await pressButton('Read this');
+  await goBack();
+  expect(screen.getByRole('button', { name: 'Paste' })).toBeOnTheScreen();
+});
+
+test('Back from Reading asks before discarding an edit that was not read', async () => {
+  await renderEditedReview();
+  await tapPhoto(150, 150);
+  await pressButton('Read this');
+  await goBack();
+  expect(queryHeading('Discard your edits?')).toBeOnTheScreen();
+  await pressButton('Discard');
+  expect(screen.getByRole('button', { name: 'Paste' })).toBeOnTheScreen();
 });

@@ -102,6 +102,10 @@ export function listSelectedIndexes({ selectedIndexes }: Review): number[] {
   return [...selectedIndexes].sort((first, second) => first - second);
 }
 
+export function hasUnselectedEdits({ edits, selectedIndexes }: Review): boolean {
+  return [...edits.keys()].some(blockIndex => !selectedIndexes.has(blockIndex));
+}
+
 export function getSelectedText(review: Review): string {
   return listSelectedIndexes(review)
     .map(blockIndex => getBlockText(review, blockIndex).trim())

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../../theme/tokens';
 import { getReviewLayout } from '../geometry/reviewLayout';
 import { useLayoutSize } from '../useLayoutSize';
 import { AnnotatedPhoto } from './AnnotatedPhoto';
@@ -9,13 +10,16 @@ import { ReviewButtons, type ReviewProps } from './ReviewButtons';
 import { SelectionBar } from './SelectionBar';
 
 /** In points. While editing it is smaller, so that the photo stays visible above the keyboard. */
-const MIN_PANEL_HEIGHT = { selecting: 300, editing: 245 };
+const MIN_PANEL_HEIGHT = { selecting: 300, editing: 230 };
+/** In points. Large system text wraps the panel's bars onto a second line. */
+const LARGE_TEXT_EXTRA_HEIGHT = 90;
 
 export function PhotoReview(props: ReviewProps): ReactElement {
   const { review, dispatch } = props;
   const { photo } = review;
   const isEditing = review.mode === 'editing';
-  const minPanelHeight = isEditing ? MIN_PANEL_HEIGHT.editing : MIN_PANEL_HEIGHT.selecting;
+  const extraHeight = useWindowDimensions().fontScale > MAX_FONT_SCALE.bar ? LARGE_TEXT_EXTRA_HEIGHT : 0;
+  const minPanelHeight = (isEditing ? MIN_PANEL_HEIGHT.editing : MIN_PANEL_HEIGHT.selecting) + extraHeight;
   const [size, handleLayout] = useLayoutSize();
   const layout = useMemo(
     () => size && getReviewLayout(photo.image, size, minPanelHeight),

@@ -16,10 +16,10 @@ export function SelectionBar({ review, dispatch }: SelectionBarProps): ReactElem
   const isAllSelected = review.selectedIndexes.size === blockCount;
   return (
     <Column className="flex-row flex-wrap items-center gap-x-3 border-b border-hairline px-gutter">
-      <Typography aria-live="polite" variant="footnoteLabel" color="muted" className="min-w-24 flex-1">
+      <Typography aria-live="polite" variant="footnoteLabel" color="muted" className="min-w-24 flex-1 py-1">
         {describeSelection(review)}
       </Typography>
-      <View className="flex-row gap-4">
+      <View className="max-w-full flex-row flex-wrap gap-x-4">
         {blockCount > 1 && (
           <TextButton
             label={isAllSelected ? 'Deselect all' : 'Select all'}

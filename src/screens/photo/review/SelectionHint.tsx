@@ -21,7 +21,7 @@ export function SelectionHint({ blocks, onCrop }: SelectionHintProps): ReactElem
       <Typography variant="footnote" color="faint" className="min-w-36 flex-1">
         {hasOutlines
           ? 'Tap text on the photo to pick only that part.'
-          : "This phone can't outline this text. Tick lines below, or crop to one part."}
+          : "This device can't outline this text. Tick lines below, or crop to one part."}
       </Typography>
       {!hasOutlines && <TextButton label="Crop photo" icon={Crop} onPress={onCrop} />}
     </Column>
