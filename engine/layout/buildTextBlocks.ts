@@ -61,7 +61,7 @@ export function buildTextBlocks(page: RecognizedPage, scoreText: TextScorer): Te
     .map(line => ({ ...line, text: normalizeLineText(line.text) }))
     .filter(line => line.text !== '');
   const sections = findSections(lines.filter(hasGeometry), scoreText);
-  const incidentalSections = findIncidentalSections(sections);
+  const incidentalSections = findIncidentalSections(sections, scoreText);
   const createBlocks = (isSelectedByDefault: boolean): TextBlock[] => {
     const orderedSections = orderSections(
       sections.filter(section => incidentalSections.has(section) !== isSelectedByDefault),

@@ -51,12 +51,12 @@ export function continuesDisplayText(
   if (next.role !== 'text') {
     return next.role === 'value' || isContinuation();
   }
-  const isWrappedSentence =
+  const isWrappedParagraph =
     reachesMargin(previous) &&
     !isIndented(next) &&
-    !endsSentence(previous.text) &&
+    (previous.text.endsWith('。') || !endsSentence(previous.text)) &&
     /[。、]/.test(previous.text + next.text);
-  if (isWrappedSentence) {
+  if (isWrappedParagraph) {
     return pitch <= MAX_CONTINUATION_PITCH;
   }
   if (previous.direction === 'vertical') {

@@ -1,6 +1,8 @@
-import { KANA, KANJI } from './characterClasses';
+import type { TextScorer } from '../analyzer/types';
 import { expandBox } from './geometry';
-import { averageByCharacter, countCharacters, getPrevailingDirection, measureAdvance } from './layoutLine';
+import { countCharacters, getPrevailingDirection, measureAdvance } from './layoutLine';
+import { getRegionText } from './regions';
+import { findScraps } from './scraps';
 import type { Section } from './sections';
 import { createBoxSearch } from './spatialIndex';
 import { computeMedianBy } from './statistics';
@@ -8,45 +10,12 @@ import { endsSentence, isChatStatus } from './textCues';
 
 const PAGE_NUMBER =
   /^(?:[pP]\.? ?)?[-‐–—―ー(（]? ?(?:[0-9０-９]{1,4}|[〇一二三四五六七八九]{2,3}) ?[-‐–—―ー)）]?$/;
-const JAPANESE_WORD = new RegExp(`[${KANA}${KANJI}]{2}`);
 
 const MAX_PAGE_NUMBER_SIZE_RATIO = 1.4;
 const MAX_HEADER_SIZE_RATIO = 1.15;
 const MAX_SMALL_PRINT_SIZE_RATIO = 0.9;
 /** In body characters. */
 const MIN_MARGIN_DISTANCE = 0.8;
-/** Recognizers calibrate confidence differently, so it is compared with the page's median. */
-const MIN_CONFIDENCE_RATIOS = { words: 0.25, fragment: 0.5, speck: 0.75 };
-const MAX_FRAGMENT_LENGTH = 6;
-const MAX_SPECK_SIZE_RATIO = 0.55;
-
-function getText(section: Section): string {
-  return section.rows.map(row => row.text).join('');
-}
-
-function classifyContent(section: Section, bodySize: number): keyof typeof MIN_CONFIDENCE_RATIOS {
-  const text = getText(section);
-  if (text.length > MAX_FRAGMENT_LENGTH || section.rows.some(row => row.role !== 'text')) {
-    return 'words';
-  }
-  if (section.characterSize < MAX_SPECK_SIZE_RATIO * bodySize) {
-    return 'speck';
-  }
-  return JAPANESE_WORD.test(text) && !/[0-9A-Za-z]/.test(text) ? 'words' : 'fragment';
-}
-
-function findScraps(sections: readonly Section[], bodySize: number): Section[] {
-  const rows = sections.flatMap(section => section.rows);
-  const pageConfidence = computeMedianBy(
-    rows,
-    row => row.confidence,
-    row => row.text.length,
-  );
-  return sections.filter(section => {
-    const confidence = averageByCharacter(section.rows, row => row.confidence);
-    return confidence < MIN_CONFIDENCE_RATIOS[classifyContent(section, bodySize)] * pageConfidence;
-  });
-}
 
 /** Returns the one-line sections above, below or beside the stacks of lines that make up the body. */
 function findMarginalSections(sections: readonly Section[], bodySize: number): Section[] {
@@ -69,7 +38,7 @@ function findHeadersAndFooters(sections: readonly Section[], bodySize: number): 
     countCharacters(proseRows) * 2 > countCharacters(sections.flatMap(section => section.rows));
   const bodyDirection = getPrevailingDirection(proseRows);
   return findMarginalSections(sections, bodySize).filter(section => {
-    const text = getText(section);
+    const text = getRegionText(section);
     const sizeRatio = section.characterSize / bodySize;
     const isSetApart = section.direction !== bodyDirection || sizeRatio <= MAX_SMALL_PRINT_SIZE_RATIO;
     const isRunningHead =
@@ -81,14 +50,14 @@ function findHeadersAndFooters(sections: readonly Section[], bodySize: number): 
 }
 
 /** Returns the page numbers, running heads, chat timestamps and low-confidence scraps; never every section. */
-export function findIncidentalSections(sections: readonly Section[]): Set<Section> {
+export function findIncidentalSections(sections: readonly Section[], scoreText: TextScorer): Set<Section> {
   const bodySize = computeMedianBy(
     sections,
     section => section.characterSize,
-    section => measureAdvance(getText(section)) * section.characterSize,
+    section => measureAdvance(getRegionText(section)) * section.characterSize,
   );
   const incidentalSections = new Set([
-    ...findScraps(sections, bodySize),
+    ...findScraps(sections, bodySize, scoreText),
     ...findHeadersAndFooters(sections, bodySize),
     ...sections.filter(
       section =>

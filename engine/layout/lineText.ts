@@ -3,8 +3,10 @@ import { FULL_WIDTH, HIRAGANA } from './characterClasses';
 const INVISIBLE_CHARACTERS = /[\u200b\u2060\ufeff]/g;
 /** Spaces elsewhere stay, because they separate a dish from its price or a name from its romanization. */
 const UNSPACED_PAIR = new RegExp(
-  `[${FULL_WIDTH}0-9][${FULL_WIDTH}]|[${FULL_WIDTH}][!?)]|[、。「」]|[のはがをにでと][0-9]|[A-Za-z][${HIRAGANA}]`,
+  `[${FULL_WIDTH}0-9][${FULL_WIDTH}]|[${FULL_WIDTH}][!?)]|[、。「」]|[のはがをにでと][0-9]`,
 );
+const MIXED_SCRIPT_PAIR = new RegExp(`[A-Za-z][${FULL_WIDTH}]|[${FULL_WIDTH}][A-Za-z]`);
+const RUNNING_TEXT = new RegExp(`[${HIRAGANA}]`);
 const LATIN_WORD_END = /[A-Za-z][,.!?:;]?$/;
 const LATIN_WORD_START = /^[A-Za-z]/;
 
@@ -15,9 +17,10 @@ export function normalizeLineText(text: string): string {
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[^\S\u3000]+/g, ' ')
     .trim();
+  const isRunningText = RUNNING_TEXT.test(collapsedText);
   return collapsedText.replace(/ /g, (space: string, index: number) => {
     const neighbors = collapsedText[index - 1] + collapsedText[index + 1];
-    return UNSPACED_PAIR.test(neighbors) ? '' : space;
+    return UNSPACED_PAIR.test(neighbors) || (isRunningText && MIXED_SCRIPT_PAIR.test(neighbors)) ? '' : space;
   });
 }
 

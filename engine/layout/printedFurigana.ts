@@ -12,7 +12,8 @@ const MIN_CENTER_DISTANCE = 0.3;
 const MAX_CENTER_DISTANCE = 1.15;
 /** Allows for overhanging furigana and for the error in locating a character from its index. */
 const POSITION_TOLERANCE = 1;
-const MISREAD_CONFIDENCE_RATIO = 0.25;
+const MAX_MISREAD_LENGTH = 3;
+const MISREAD_CONFIDENCE_RATIO = 0.1;
 
 const KANA_CHARACTERS = new RegExp(`[${KANA}]`, 'g');
 const KANJI_CHARACTERS = new RegExp(`[${KANJI}]`, 'g');
@@ -32,11 +33,11 @@ function hasKanjiNear(base: LayoutLine, position: number): boolean {
   return containsKanji(base.text.slice(startIndex, Math.ceil(index + POSITION_TOLERANCE)));
 }
 
-/** A lone symbol, or a reading far less certain than that of its base, is furigana that was misread. */
+/** A lone symbol, or a short reading far less certain than that of its base, is furigana that was misread. */
 function isMisread(line: LayoutLine, base: LayoutLine): boolean {
   return (
     (line.text.length === 1 && !containsKanji(line.text)) ||
-    line.confidence < MISREAD_CONFIDENCE_RATIO * base.confidence
+    (line.text.length <= MAX_MISREAD_LENGTH && line.confidence < MISREAD_CONFIDENCE_RATIO * base.confidence)
   );
 }
 

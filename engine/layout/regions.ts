@@ -45,6 +45,10 @@ export function createRegion(rows: Row[]): Region {
   };
 }
 
+export function getRegionText(region: Region): string {
+  return region.rows.map(row => row.text).join('');
+}
+
 /** Returns the distance between the centre lines of two rows, in pixels. */
 export function getRowDistance(previous: Row, next: Row): number {
   return getCenter(next.cross) - getCenter(previous.cross);
@@ -64,9 +68,9 @@ function isStacked(previous: Row, next: Row): boolean {
 }
 
 function haveSameStyle(previous: Row, next: Row): boolean {
-  // Overlapping boxes are too loose, and that of one character too tight, to give an exact size.
+  // Overlapping boxes are too loose, and those of two characters too tight, to give an exact size.
   const isSizeExact =
-    getOverlap(previous.cross, next.cross) < 0 && Math.min(previous.text.length, next.text.length) > 1;
+    getOverlap(previous.cross, next.cross) < 0 && Math.min(previous.text.length, next.text.length) > 2;
   return (
     isChatStatus(previous.text) === isChatStatus(next.text) &&
     (next.role === 'value' ||

@@ -11,15 +11,29 @@ const MAX_CENTER_OFFSET = 0.5;
 const MAX_OVERLAP = 1.5;
 const MAX_TOUCHING_GAP = 0.3;
 const MAX_SPACE_GAP = 1;
+const MAX_ITEM_NUMBER_GAP = 2;
 const MAX_GAP = 3;
 const ADJACENT_LINE_DISTANCE = 1.5;
 const MAX_SIZE_CONTRAST = 1.6;
+
+const ITEM_NUMBER = /^[0-9]{1,2}[.)]?$/;
+
+function areTouching(first: LayoutLine, second: LayoutLine): boolean {
+  return (
+    second.inline.start - first.inline.end <=
+    MAX_TOUCHING_GAP * Math.max(first.characterSize, second.characterSize)
+  );
+}
 
 function hasJoinableGap(first: LayoutLine, second: LayoutLine, searchLines: BoxSearch<LayoutLine>): boolean {
   const size = Math.max(first.characterSize, second.characterSize);
   const gapLength = (second.inline.start - first.inline.end) / size;
   const isLetterSpaced = first.text.length === 1 && second.text.length === 1;
-  if (gapLength <= MAX_TOUCHING_GAP || isLetterSpaced) {
+  if (
+    areTouching(first, second) ||
+    isLetterSpaced ||
+    (ITEM_NUMBER.test(first.text) && gapLength <= MAX_ITEM_NUMBER_GAP)
+  ) {
     return true;
   }
   const gap: Interval = { start: first.inline.end, end: second.inline.start };
@@ -57,17 +71,19 @@ function continuesLine(first: LayoutLine, second: LayoutLine): boolean {
 
 /** Prices and timestamps stay separate, unless they touch the rest of their line. */
 function isSeparatedValue(first: LayoutLine, second: LayoutLine): boolean {
-  const isTouching = second.inline.start - first.inline.end <= MAX_TOUCHING_GAP * first.characterSize;
   return (
-    !isTouching &&
+    !areTouching(first, second) &&
     [first, second].some(
       ({ text }) => isValueText(text) || isChatStatus(text) || (text.length > 2 && isBareAmount(text)),
     )
   );
 }
 
-/** Returns the text of `second`, less a character that lies in both boxes and was read twice. */
-function dropRepeatedCharacter(first: LayoutLine, second: LayoutLine): string {
+function getAppendedText(first: LayoutLine, second: LayoutLine): string {
+  if (ITEM_NUMBER.test(first.text) && !areTouching(first, second) && second.text.length > 1) {
+    return ` ${second.text}`;
+  }
+  // A character that lies in both boxes is read twice.
   const [character] = second.text;
   const padding = Math.max(0, getLength(first.cross) - first.characterSize);
   const minOverlap = /[、。,.]/.test(character) ? 0 : padding + first.characterSize / 2;
@@ -95,9 +111,7 @@ export function mergeSplitLines(lines: readonly LayoutLine[]): LayoutLine[] {
       : mergeLines(
           parts,
           joinTexts(
-            parts.map((part, index) =>
-              index === 0 ? part.text : dropRepeatedCharacter(parts[index - 1], part),
-            ),
+            parts.map((part, index) => (index === 0 ? part.text : getAppendedText(parts[index - 1], part))),
           ),
         ),
   );

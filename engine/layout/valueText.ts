@@ -4,7 +4,7 @@ const PRICE = `(?:[¥￥] ?${DIGITS}|${NUMBER} ?(?:円|yen))`;
 const PRICE_PREFIX = '(?:[各大中小並SML+＋△▲-]|税込|税抜)? ?';
 const PRICE_SUFFIX = '[-~〜～※*軽外内]? ?(?:[(（][^()（）]*[)）]|[+＋]税|税込|税抜|税別|より|から)?';
 const CLOCK_TIME = '[0-9]{1,2}(?:[:：][0-9]{2}|時(?:[0-9]{1,2}分|半)?)';
-const OPENING_HOURS = `${CLOCK_TIME} ?[-~〜～] ?${CLOCK_TIME}`;
+const OPENING_HOURS = `${CLOCK_TIME} ?[^0-9 ]{1,2} ?${CLOCK_TIME}`;
 const QUANTITY = `(?:[×x] ?${DIGITS}|${DIGITS} ?[点個本枚杯])`;
 /** A price in which some digits were misread as Latin letters or symbols. */
 const DAMAGED_PRICE = '[!-~〇○一二三四五六七八九十百千ーニ]{2,7}円';

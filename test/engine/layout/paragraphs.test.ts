@@ -30,6 +30,19 @@ describe.each(['horizontal', 'vertical'] as const)('%s prose', direction => {
     expect(readSelected(printStack(direction, texts))).toHaveLength(1);
   });
 
+  test('joins a two-line paragraph whose first line ends a sentence', () => {
+    const texts = ['島へ渡る船は一日に三本しかない。', '風が止んだ。'];
+    expect(readSelected(printStack(direction, texts))).toEqual([texts.join('')]);
+  });
+
+  test('joins a short last line whose box is much thinner than the others', () => {
+    const lines = [
+      ...printStack(direction, ['　坂の上の図書館からは灯台', 'と港の小さな船がよく見えま']),
+      printLine('す。', 0, 3.6, 0.62),
+    ];
+    expect(readSelected(lines)).toHaveLength(1);
+  });
+
   test('gives each line of dialogue its own block', () => {
     const lines = printStack(direction, ['「次の船は何時ですか」', '「うん」', ...PARAGRAPH_LINES]);
     expect(readSelected(lines)).toEqual(['「次の船は何時ですか」', '「うん」', PARAGRAPH]);
@@ -108,6 +121,12 @@ describe('signs and lists', () => {
   test('puts a space between wrapped Latin words', () => {
     expect(readSelected(printStack('horizontal', ['Please keep off', 'the grass'], { pitch: 1.3 }))).toEqual([
       'Please keep off the grass',
+    ]);
+  });
+
+  test('keeps a number with the heading after it', () => {
+    expect(readSelected([printRow('2', 0, 0.1, 0.7), printRow('島の暮らし', 1.8, 0)])).toEqual([
+      '2 島の暮らし',
     ]);
   });
 

@@ -40,12 +40,25 @@ test('selects the small print of a sign', () => {
   expect(getSelection(blocks)).toContainEqual(['公園管理課', true]);
 });
 
-test('leaves a scrap with far lower confidence than the page unselected', () => {
-  const blocks = buildWithConfidence([...BODY, printColumn('ノ1ル', 3, 12)], text =>
-    text === 'ノ1ル' ? 0.3 : 0.9,
-  );
-  expect(getSelection(blocks)).toContainEqual(['ノ1ル', false]);
-});
+test.each(['ノ1ル', '、皿'])(
+  'leaves the scrap %s, with far lower confidence than the page, unselected',
+  scrapText => {
+    const blocks = buildWithConfidence([...BODY, printColumn(scrapText, 3, 12)], text =>
+      text === scrapText ? 0.3 : 0.9,
+    );
+    expect(getSelection(blocks)).toContainEqual([scrapText, false]);
+  },
+);
+
+test.each(['え？', 'ぎゃー', '鰻', '天丼', '2階', '3番線'])(
+  'selects %s despite low confidence, since it reads as Japanese',
+  shortText => {
+    const blocks = buildWithConfidence([...BODY, printColumn(shortText, 3, 12)], text =>
+      text === shortText ? 0.09 : 0.72,
+    );
+    expect(getSelection(blocks)).toContainEqual([shortText, true]);
+  },
+);
 
 test('selects everything when the whole page has low confidence', () => {
   const blocks = buildWithConfidence([...BODY, printColumn('完', 3, 12)], () => 0.1);

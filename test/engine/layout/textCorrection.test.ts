@@ -6,6 +6,8 @@ test.each([
   ['天丼 980 円', '天丼 980円'],
   ['朝 の 9 時 から', '朝の9時から'],
   ['Free  Wi-Fi あり ます', 'Free Wi-Fiあります'],
+  ['新しい ATM 利用', '新しいATM利用'],
+  ['東口 East Exit', '東口 East Exit'],
   ['\ufeff入口\r\n', '入口'],
   ['ございます'.normalize('NFD'), 'ございます'],
 ])('normalizes %j to %s', (text, expected) => {
