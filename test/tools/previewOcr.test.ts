@@ -55,6 +55,7 @@ describe('fitBoxToInk', () => {
 test.each([
   ['本 当 な の ?\n', 'horizontal', '本当なの？'],
   ['消え て いる Il', 'vertical', '消えている！'],
+  ['雨天 (小雨 を 除く ) O', 'vertical', '雨天（小雨を除く）。'],
   ['Really?', 'horizontal', 'Really?'],
 ])('cleanTesseractText turns %j in a %s line into %s', (rawText, direction, expected) => {
   expect(cleanTesseractText(rawText, direction)).toBe(expected);
