@@ -33,8 +33,6 @@ module.exports = {
         '@typescript-eslint/consistent-type-imports': 'error',
         '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
         '@typescript-eslint/no-explicit-any': 'error',
-        // memo(function Name() {}) repeats the name for React DevTools.
-        '@typescript-eslint/no-shadow': ['error', { ignoreOnInitialization: true }],
         'no-undef': 'off',
       },
     },
@@ -43,6 +41,8 @@ module.exports = {
       env: { jest: true, node: true },
       rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
     },
+    // memo(function Name() {}) repeats the name for React DevTools.
+    { files: ['src/**/*.tsx'], rules: { '@typescript-eslint/no-shadow': 'off' } },
     // The lexicon is a packed binary format.
     { files: ['engine/**', 'tools/**'], rules: { 'no-bitwise': 'off' } },
     restrictImports(

@@ -4,10 +4,9 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View, type HostInstance } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../lib/useAnnouncement';
 import { useTheme } from '../theme/ThemeProvider';
 import { RADII, SHADOWS, SIZES } from '../theme/tokens';
 
@@ -52,9 +51,9 @@ export function SheetPanel({
   const frame = useSafeAreaFrame();
   const sheetRef = useRef<BottomSheet>(null);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const handleRef = useRef<HostInstance>(null);
   const maxHeight = frame.height * maxHeightRatio;
   const sideMargin = Math.max(insets.left, insets.right, (frame.width - SIZES.column) / 2);
-  useAnnouncement(label);
 
   // The owner clears its state on close; the last content stays for the closing animation.
   const [content, setContent] = useState(children);
@@ -73,6 +72,12 @@ export function SheetPanel({
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [scrollResetKey]);
+
+  function focusHandleWhenOpened(snapIndex: number): void {
+    if (snapIndex === 0 && handleRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(handleRef.current, 'focus');
+    }
+  }
 
   return (
     <View
@@ -95,6 +100,7 @@ export function SheetPanel({
         enablePanDownToClose
         handleComponent={null}
         maxDynamicContentSize={maxHeight}
+        onChange={focusHandleWhenOpened}
         onClose={isOpen ? onClose : undefined}
         style={[styles.panel, { backgroundColor: colors.raised, marginHorizontal: sideMargin }]}
       >
@@ -106,8 +112,10 @@ export function SheetPanel({
             style={{ paddingBottom: Math.max(insets.bottom, SIZES.gutter) }}
           >
             <Pressable
+              ref={handleRef}
               role="button"
               aria-label="Close"
+              accessibilityHint={label}
               className="w-20 items-center justify-center self-center"
               hitSlop={HANDLE_HIT_SLOP}
               onPress={onClose}
