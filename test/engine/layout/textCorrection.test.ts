@@ -41,7 +41,7 @@ test.each([
   ['そうですけど:・', 'そうですけど…'],
   ['il|困ります', '困ります'],
   ['本当なの7?', '本当なの?'],
-  ['任せて/', '任せて！'],
+  ['急いで/', '急いで！'],
 ])('corrects vertical %s to %s', (text, expected) => {
   expect(readSelected([printColumn(text, 0, 0)])).toEqual([expected]);
 });
