@@ -63,6 +63,10 @@ export function listContextFeatures({ normalizedSurface, pos, neighbours }: Word
     ...Object.entries(flags).flatMap(([name, holds]) => (holds ? [name] : [])),
     ...Object.entries(values).map(([name, value = 'none']) => `${name}:${value}`),
     ...new Set(nearWords.map(word => `near:${word.lemma}`)),
+    // Related words share kanji (電車, 列車, 車), which helps with neighbours that training never saw.
+    ...new Set(
+      nearWords.flatMap(word => [...word.lemma].filter(containsKanji).map(kanji => `char:${kanji}`)),
+    ),
   ];
 }
 

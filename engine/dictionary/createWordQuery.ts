@@ -26,7 +26,10 @@ export function createWordQuery(tokens: readonly Token[], index: number): WordQu
   const formalNoun =
     pos === 'noun' || pos === 'suffix' || pos === 'naAdjective' ? FORMAL_NOUNS.get(lemma) : undefined;
   if (formalNoun === undefined) {
-    return { lemma, lemmaReading, normalizedSurface, pos, neighbours };
+    // Without a word to attach to, なんて is the exclamation "how …!" and not the particle.
+    const isExclamation =
+      lemma === 'なんて' && /^(particle|symbol)$/.test(neighbours.before[0]?.pos ?? 'symbol');
+    return { lemma, lemmaReading, normalizedSurface, pos: isExclamation ? 'adverb' : pos, neighbours };
   }
   // 降るそう reports hearsay, whereas 降りそう describes an appearance.
   const headword = lemma === 'そう' && isPlainForm(neighbours.before[0]) ? 'そうだ' : formalNoun.lemma;

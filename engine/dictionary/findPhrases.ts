@@ -36,7 +36,8 @@ function findPhraseForm(
 ): FormRecord | undefined {
   const kanji = [...candidate.spelling].filter(containsKanji);
   const forms = record.forms.filter(form => toSearchKey(form.reading) === candidate.reading);
-  const [{ pos, tags }] = record.senses;
+  const [{ tags }] = record.senses;
+  const pos = record.senses.flatMap(sense => sense.pos);
   if (isPlausibleExpression(candidate, pos, tokens)) {
     const allowsKana = kanji.length > 0 || pos.includes('exp') || tags.includes('uk');
     return forms.find(
@@ -50,6 +51,13 @@ function findPhraseForm(
     candidate.lastIndex > candidate.firstIndex &&
     tokens[candidate.lastIndex].pos !== 'particle';
   return forms.find(form => isCompound && form.spelling === candidate.spelling);
+}
+
+/** A kana phrase inside a longer one is a coincidence, as どうか is in かどうか. */
+function isCoveredBy({ start, end, spelling }: PhraseCandidate, phrase: WordMatch): boolean {
+  return containsKanji(spelling)
+    ? phrase.start === start && phrase.end === end
+    : phrase.start <= start && end <= phrase.end;
 }
 
 /** Returns the set phrases and compounds that contain `tokens[index]`, longest first. */
@@ -70,7 +78,7 @@ export async function findPhrases(
     const matches = [spelling, reading]
       .flatMap(word => records.get(word) ?? [])
       .filter(record => findPhraseForm(candidate, record, tokens));
-    if (matches.length > 0 && !phrases.some(phrase => phrase.start <= start && end <= phrase.end)) {
+    if (matches.length > 0 && !phrases.some(phrase => isCoveredBy(candidate, phrase))) {
       const lemma = containsKanji(spelling)
         ? findPhraseForm(candidate, matches[0], tokens)!.spelling
         : spelling;

@@ -1,5 +1,6 @@
+import { containsKanji } from '../text/script';
 import type { PartOfSpeech } from '../token';
-import { listVerbsOfStem, removePotential } from './conjugation/wordClasses';
+import { findBaseVerb, listVerbsOfStem } from './conjugation/baseVerbs';
 import { isCaseParticle } from './neighbours';
 import type { WordQuery } from './types';
 
@@ -24,13 +25,15 @@ const AFFIX_PENALTIES: readonly (readonly [pattern: RegExp, penalty: number])[] 
   [/^[おご御]/, 3],
   [/^[おご御]|する$/g, 3.5],
   [/[ー〜~]|[ぁぃぅぇぉっ]+$/g, 5],
-  [/^に(?=[一-鿿])|(?<=[一-鿿].*)([はの]|たる)$/g, 6],
+  [/^に(?=[一-鿿])|(?<=[一-鿿].*)([はの]|たる)$|(?<=..)と$/g, 6],
 ];
 const HUMBLE_VERB_PATTERN = /^お(.+)する$/;
 const HUMBLE_VERB_PENALTY = 3;
 const DERIVED_VERB_PENALTY = 1.5;
+const KANA_BASE_VERB_PENALTY = 5;
 const FIXED_FORM_PENALTY = -6;
 const NOMINAL_STEM_PENALTY = -5;
+const ADVERBIAL_FORM_PENALTY = -1;
 const SURFACE_PENALTY = 5;
 
 /** Whether a bare verb stem stands where a noun would, as にぎり does in 特上にぎり. */
@@ -42,49 +45,72 @@ function isNominalStem({ lemma, normalizedSurface, pos, neighbours: { before, af
   return pos === 'verb' && isStem && normalizedSurface.length > 1 && !hasArgument && precedesNoun;
 }
 
+/** Whether an adjective's く-form modifies a verb, as in 早く起きる but not 早くなる. */
+function isAdverbialForm({ lemma, normalizedSurface, pos, neighbours: { after } }: WordQuery): boolean {
+  return (
+    pos === 'iAdjective' &&
+    normalizedSurface === `${lemma.slice(0, -1)}く` &&
+    !/^(なる|する|ない|ある|[、はも])$/.test(after[0]?.lemma ?? '')
+  );
+}
+
+/** The surface form competes with the lemma only where it acts as a word of its own. */
+function createSurfaceVariant(query: WordQuery): LemmaVariant {
+  const { lemma, lemmaReading, normalizedSurface: surface, pos } = query;
+  const reading = lemmaReading.slice(0, -1) + surface.slice(lemma.length - 1);
+  const variant = { lemma: surface, reading, surface };
+  if (isNominalStem(query)) {
+    return { ...variant, pos: 'noun', penalty: NOMINAL_STEM_PENALTY };
+  }
+  if (isAdverbialForm(query)) {
+    return { ...variant, pos: 'adverb', penalty: ADVERBIAL_FORM_PENALTY };
+  }
+  return { ...variant, pos, penalty: FIXED_FORMS.test(surface) ? FIXED_FORM_PENALTY : SURFACE_PENALTY };
+}
+
+function listVerbVariants({
+  lemma,
+  lemmaReading,
+  normalizedSurface: surface,
+  pos,
+}: WordQuery): LemmaVariant[] {
+  const createVariant = (convert: (verb: string) => string, penalty: number): LemmaVariant => ({
+    lemma: convert(lemma),
+    reading: convert(lemmaReading),
+    surface,
+    pos,
+    penalty,
+  });
+  if (HUMBLE_VERB_PATTERN.test(lemma)) {
+    return [0, 1].map(index => ({
+      ...createVariant(
+        verb => listVerbsOfStem(verb.replace(HUMBLE_VERB_PATTERN, '$1'))[index],
+        HUMBLE_VERB_PENALTY,
+      ),
+      surface: surface.slice(1),
+    }));
+  }
+  return [
+    // A base verb is the more frequent word, which in kana must not be enough to turn とれる into とる.
+    createVariant(findBaseVerb, containsKanji(lemma) ? DERIVED_VERB_PENALTY : KANA_BASE_VERB_PENALTY),
+    // The analyzer derives 接して from the literary 接す, and あった always from ある.
+    createVariant(verb => verb.replace(/す$/, 'する'), DERIVED_VERB_PENALTY),
+    createVariant(verb => (surface.startsWith('あっ') ? 'あう' : verb), DERIVED_VERB_PENALTY),
+  ];
+}
+
 export function listLemmaVariants(query: WordQuery): LemmaVariant[] {
   const { lemma, lemmaReading: reading, normalizedSurface: surface, pos } = query;
-  const variants: LemmaVariant[] = [{ lemma, reading, surface, pos, penalty: 0 }];
-  for (const [pattern, penalty] of AFFIX_PENALTIES) {
-    const root = lemma.replace(pattern, '');
-    const rootSurface = surface.slice(Math.max(0, lemma.indexOf(root)));
-    variants.push({ lemma: root, reading: reading.replace(pattern, ''), surface: rootSurface, pos, penalty });
-  }
-  if (pos === 'verb') {
-    // The analyzer derives 接して from the literary 接す, which EDICT lists as 接する.
-    const toListedVerb = (verb: string): string =>
-      verb.endsWith('す') ? `${verb}る` : (removePotential(verb) ?? '');
-    variants.push({
-      lemma: toListedVerb(lemma),
-      reading: toListedVerb(reading),
-      surface,
-      pos,
-      penalty: DERIVED_VERB_PENALTY,
-    });
-  }
-  if (HUMBLE_VERB_PATTERN.test(lemma)) {
-    const [verbs, readings] = [lemma, reading].map(text =>
-      listVerbsOfStem(text.replace(HUMBLE_VERB_PATTERN, '$1')),
-    );
-    variants.push(
-      ...verbs.map((verb, index) => ({
-        lemma: verb,
-        reading: readings[index],
-        surface: surface.slice(1),
-        pos,
-        penalty: HUMBLE_VERB_PENALTY,
-      })),
-    );
-  }
-  const asWritten = { lemma: surface, reading: '', surface, pos, penalty: SURFACE_PENALTY };
-  if (FIXED_FORMS.test(surface)) {
-    variants.push({ ...asWritten, penalty: FIXED_FORM_PENALTY });
-  } else if (isNominalStem(query)) {
-    const stemReading = reading.slice(0, -1) + surface.slice(lemma.length - 1);
-    variants.push({ ...asWritten, reading: stemReading, pos: 'noun', penalty: NOMINAL_STEM_PENALTY });
-  } else {
-    variants.push(asWritten);
-  }
+  const variants: LemmaVariant[] = [
+    { lemma, reading, surface, pos, penalty: 0 },
+    ...AFFIX_PENALTIES.map(([pattern, penalty]) => {
+      const root = lemma.replace(pattern, '');
+      const rootSurface = surface.slice(Math.max(0, lemma.indexOf(root)));
+      return { lemma: root, reading: reading.replace(pattern, ''), surface: rootSurface, pos, penalty };
+    }),
+    ...(pos === 'verb' ? listVerbVariants(query) : []),
+    createSurfaceVariant(query),
+  ];
   return variants.filter(
     (variant, index) =>
       variant.lemma !== '' && variants.findIndex(other => other.lemma === variant.lemma) === index,

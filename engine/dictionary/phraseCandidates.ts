@@ -29,6 +29,7 @@ function listEndings({ normalizedSurface, reading, lemma, lemmaReading }: Token)
     [normalizedSurface, reading],
     [toPlainNegative(normalizedSurface), toPlainNegative(reading)],
     [lemma, lemmaReading],
+    ...(lemma === 'です' ? ([['だ', 'だ']] as const) : []),
   ]);
 }
 

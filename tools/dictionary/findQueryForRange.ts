@@ -18,7 +18,8 @@ function findAuxiliaryQuery(
 ): WordQuery | undefined {
   const offset = start - token.start;
   const step = conjugation.find(
-    ({ form, suffix }) => suffix !== '' && form.length - suffix.length === offset,
+    ({ form, suffix }) =>
+      suffix !== '' && token.normalizedSurface.slice(0, offset).endsWith(form.slice(0, -suffix.length)),
   );
   return (
     step && {
@@ -77,13 +78,15 @@ export async function findQueryForRange(
       token => token.end > start && (token.pos !== 'prefix' || token.end >= end),
     );
     const details = await dictionary.describeWord(tokens, index);
-    const { token, match, parts, phrases, conjugation } = details;
+    const { token, match, parts, phrases } = details;
     const lastTokenEnd = tokens.find(other => other.end >= end)?.end;
     const phrase = phrases.find(other => other.start === start && other.end === lastTokenEnd);
     if (phrase && (start < token.start || token.end < end)) {
       return phrase.query;
     }
-    if (start <= token.start && (token.end <= end || conjugation.length > 0)) {
+    const stemLength =
+      match && /^(verb|iAdjective)$/.test(token.pos) ? match.entry.headword.length - 1 : token.lemma.length;
+    if (start <= token.start && Math.min(token.end, token.start + stemLength) <= end) {
       return (match ?? parts[0])?.query;
     }
     return (

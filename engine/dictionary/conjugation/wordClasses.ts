@@ -202,19 +202,3 @@ export function listWordClasses(lemma: string, codes: readonly string[]): WordCl
   const classes = lemmaClass ? [lemmaClass] : codes.flatMap(code => CLASSES_BY_EDICT_CODE[code] ?? []);
   return classes.length > 0 ? [...new Set(classes)] : ['nominal'];
 }
-
-const POTENTIAL_ENDINGS = 'えけげせてねべめれ';
-const CONTINUATIVE_ENDINGS = 'いきぎしちにびみり';
-const DICTIONARY_ENDINGS = 'うくぐすつぬぶむる';
-
-/** Returns the verb whose potential form `verb` would be (読める → 読む, 見れる → 見る), or null. */
-export function removePotential(verb: string): string | null {
-  const row = verb.length > 2 && verb.endsWith('る') ? POTENTIAL_ENDINGS.indexOf(verb[verb.length - 2]) : -1;
-  return row < 0 ? null : verb.slice(0, -2) + DICTIONARY_ENDINGS[row];
-}
-
-/** Returns the godan and ichidan verbs that `stem` may belong to (おき → おく, おきる). */
-export function listVerbsOfStem(stem: string): [godanVerb: string, ichidanVerb: string] {
-  const row = CONTINUATIVE_ENDINGS.indexOf(stem[stem.length - 1]);
-  return [row < 0 ? '' : stem.slice(0, -1) + DICTIONARY_ENDINGS[row], `${stem}る`];
-}

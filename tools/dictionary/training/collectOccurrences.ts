@@ -75,7 +75,10 @@ export async function collectOccurrences(
     const query = await findQueryForRange(analyzer, dictionary, word.text, word);
     const entries = query ? await rankEntries(sql, query) : [];
     const glossKey = word.glosses.join('/');
-    const entry = entries.find(({ record }) => findSense(record.senses, glossKey));
+    const matchingEntries = entries.filter(({ record }) => findSense(record.senses, glossKey));
+    const entry =
+      matchingEntries.find(({ record }) => record.forms.some(form => form.spelling === word.headword)) ??
+      matchingEntries[0];
     if (query && entry) {
       const { senses } = entry.record;
       const isExcluded = exclusions.some(exclusion => formatLabel(word).startsWith(exclusion));

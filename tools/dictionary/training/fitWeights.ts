@@ -15,7 +15,7 @@ interface Parameter {
 const ITERATION_COUNT = 60;
 const LEARNING_RATE = 0.6;
 const L1_PENALTY = 0.25;
-const L2_PENALTY = 0.15;
+const L2_PENALTY = 0.04;
 const MIN_WEIGHT = 0.15;
 
 /**
