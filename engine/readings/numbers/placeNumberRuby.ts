@@ -1,5 +1,5 @@
 import { alignReading } from '../../furigana/alignReading';
-import { containsKanji } from '../../text/script';
+import { containsKana, containsKanji } from '../../text/script';
 import type { RubySpan } from '../../token';
 import { readSpelling } from './soundChanges';
 import { spellNumeral } from './spellNumeral';
@@ -10,6 +10,9 @@ const MAX_DIGIT_RUBY_LENGTH = 11;
 
 /** Places ruby around the kana of `surface`, which starts at `start`. */
 function splitAroundKana(start: number, surface: string, reading: string): RubySpan[] {
+  if (!containsKana(surface)) {
+    return surface ? [{ start, end: start + surface.length, reading }] : [];
+  }
   // Digits and the ケ of 3ケ月 take ruby here, so they are aligned as if they were kanji.
   return alignReading(surface.replace(/[\dケ]/g, '〇'), reading).map(span => ({
     start: start + span.start,
@@ -48,9 +51,7 @@ function placeUnitRuby({ start, surface }: Numeral): RubySpan[] {
 
 function hasBareDigits(numeral: Numeral, counter: string): boolean {
   const isYear = counter === '年' && /^\d{4}$/.test(numeral.surface);
-  return (
-    isYear || (/\d/.test(numeral.surface) && readSpelling(numeral.spelling).length > MAX_DIGIT_RUBY_LENGTH)
-  );
+  return isYear || (numeral.reading.length > MAX_DIGIT_RUBY_LENGTH && /\d/.test(numeral.surface));
 }
 
 /** Places the ruby of a numeral that has no counter, or a counter without kanji. */

@@ -13,6 +13,8 @@ const OVERRIDING_COUNTERS = new Set(lexiconOverrides.counters);
 const LEXICON_WORDS = new Set(lexiconOverrides.exceptions);
 /** The last characters of 第, of era names and of date parts, after which 二三 is 23. */
 const EXACT_NUMBER_MARKERS = '第治正和成年月時';
+/** Counters before which 二三 is 23. */
+const EXACT_NUMBER_COUNTERS = '月条号位円';
 
 function matchNumeral(text: string, start: number): Numeral | null {
   const surface = scanNumeral(text, start);
@@ -20,8 +22,20 @@ function matchNumeral(text: string, start: number): Numeral | null {
     return null;
   }
   const end = start + surface.length;
-  const isExact = EXACT_NUMBER_MARKERS.includes(text[start - 1]) || '月条号位円'.includes(text[end]);
-  return { start, end, surface, spelling: spellNumeral(surface, isExact) };
+  const isExact =
+    surface.length === 2 &&
+    (EXACT_NUMBER_MARKERS.includes(text[start - 1]) || EXACT_NUMBER_COUNTERS.includes(text[end]));
+  const spelling = spellNumeral(surface, isExact);
+  return { start, end, surface, spelling, reading: readSpelling(spelling) };
+}
+
+/** A counter makes a leading zero silent: 09時 is くじ. */
+function dropLeadingZero(numeral: Numeral): Numeral {
+  if (numeral.spelling.length !== 2 || !numeral.spelling.startsWith('〇')) {
+    return numeral;
+  }
+  const spelling = numeral.spelling.slice(1);
+  return { ...numeral, spelling, reading: readSpelling(spelling) };
 }
 
 function isSingleMorpheme(start: number, end: number, isBoundary: BoundaryPredicate): boolean {
@@ -40,21 +54,21 @@ function isLexiconWord(
   match: CounterMatch,
   isBoundary: BoundaryPredicate,
 ): boolean {
-  const yieldsToLexicon =
-    match.isLexiconWord ||
-    !OVERRIDING_COUNTERS.has(toCounterKey(match.counter.surface)) ||
-    LEXICON_WORDS.has(text.slice(start, match.end));
-  return yieldsToLexicon && isSingleMorpheme(start, match.end, isBoundary);
+  return (
+    isSingleMorpheme(start, match.end, isBoundary) &&
+    (match.isLexiconWord ||
+      !OVERRIDING_COUNTERS.has(toCounterKey(match.counter.surface)) ||
+      LEXICON_WORDS.has(text.slice(start, match.end)))
+  );
 }
 
 function readBareNumeral(numeral: Numeral, isBoundary: BoundaryPredicate): NumberExpression | null {
-  const { start, end, surface, spelling } = numeral;
+  const { start, end, surface, reading } = numeral;
   // 何, 数, 七五三 and 九九 are words when no counter follows.
   const canBeWord = /^[^\d]$|^[一二三四五六七八九]+$/.test(surface) || LEXICON_WORDS.has(surface);
   if (!isBoundary(end) || (canBeWord && isSingleMorpheme(start, end, isBoundary))) {
     return null;
   }
-  const reading = readSpelling(spelling);
   return { start, end, reading, ruby: placeNumeralRuby(numeral, reading), alternativeReadings: [] };
 }
 
@@ -63,8 +77,7 @@ function readQuantity(
   numeral: Numeral,
   isBoundary: BoundaryPredicate,
 ): NumberExpression | null {
-  // A counter makes leading zeros silent: 09時 is くじ.
-  const counted = { ...numeral, spelling: numeral.spelling.replace(/^〇(?=[^点]$)/, '') };
+  const counted = dropLeadingZero(numeral);
   const match = matchCounter(text, counted, isBoundary);
   if (!match) {
     return readBareNumeral(numeral, isBoundary);

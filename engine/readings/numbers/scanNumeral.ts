@@ -13,7 +13,7 @@ const MULTIPLIER = '(?:[1-9何数幾]|[一二三四五六七八九]{1,2})?';
 const GROUP =
   `(?![万億兆○◯]|〇〇)(?:${MULTIPLIER}千)?(?:${MULTIPLIER}百)?(?:${MULTIPLIER}十)?` +
   `(?:${ARABIC_RUN}|${KANJI_RUN}|[何数幾零])?`;
-const NUMERAL = new RegExp(`^(?:${GROUP}兆)?(?:${GROUP}億)?(?:${GROUP}万)?(?:${GROUP})?`);
+const NUMERAL = new RegExp(`^${GROUP}(?:兆${GROUP})?(?:億${GROUP})?(?:万${GROUP})?`);
 
 /** Returns the longest numeral at `start` (1,200, 三百, 八〇〇, 1万2千, 十数), or an empty string. */
 export function scanNumeral(text: string, start: number): string {

@@ -2,6 +2,7 @@ import counters from '../../../data/numbers/counters.json';
 import irregularReadings from '../../../data/numbers/irregularReadings.json';
 import numerals from '../../../data/numbers/numerals.json';
 import { LARGE_UNITS, SMALL_UNITS } from './numeralCharacters';
+import type { Numeral } from './types';
 
 const NUMERAL_READINGS: Readonly<Record<string, string>> = numerals;
 const GEMINATING_COUNTERS = new Map(Object.entries(counters.geminating));
@@ -16,10 +17,11 @@ const ELEMENT_ORDER = `${SMALL_UNITS}${LARGE_UNITS}点`;
 const NASAL_NUMERALS = '三千万何';
 const H_ROW = 'はひふへほ';
 const P_ROW = 'ぱぴぷぺぽ';
+const K_H_P_ROWS = `かきくけこ${H_ROW}${P_ROW}`;
 
 /** Returns the numerals whose last kana becomes っ before `initialKana`. */
 function getGeminatingNumerals(initialKana: string): string {
-  if (`かきくけこ${H_ROW}${P_ROW}`.includes(initialKana)) {
+  if (K_H_P_ROWS.includes(initialKana)) {
     return '一六八十百';
   }
   return 'さしすせそたちつてと'.includes(initialKana) ? '一八十' : '';
@@ -89,12 +91,15 @@ export function getIrregularReadings(expression: string): readonly string[] | un
   return IRREGULAR_EXPRESSIONS.get(expression);
 }
 
-/** Returns the readings of a spelled numeral with `counter`, the usual one first, if the two combine. */
-export function readWithCounter(spelling: string, counter: string): readonly string[] | undefined {
+/** Returns the readings of a numeral with `counter`, the usual one first, if the two combine. */
+export function readWithCounter(
+  { spelling, reading }: Numeral,
+  counter: string,
+): readonly string[] | undefined {
   const irregular = getIrregularReadings(spelling + counter);
   const counterReading = getCounterReading(counter);
   if (irregular || !counterReading) {
     return irregular;
   }
-  return joinReadings(readSpelling(spelling), spelling[spelling.length - 1], counter, counterReading);
+  return joinReadings(reading, spelling[spelling.length - 1], counter, counterReading);
 }

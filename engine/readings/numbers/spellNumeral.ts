@@ -3,7 +3,9 @@ import { KANJI_DIGITS, LARGE_UNITS, SMALL_UNITS } from './numeralCharacters';
 import { splitNumeral, toDecimalString } from './scanNumeral';
 
 const GROUP_LENGTH = 4;
-const MAX_INTEGER_LENGTH = GROUP_LENGTH * (LARGE_UNITS.length + 1);
+const SMALL_UNITS_BY_EXPONENT = ['', ...SMALL_UNITS];
+const LARGE_UNITS_BY_GROUP = ['', ...LARGE_UNITS];
+const MAX_INTEGER_LENGTH = GROUP_LENGTH * LARGE_UNITS_BY_GROUP.length;
 
 /** Spells ASCII digits one by one: 090 gives 〇九〇. */
 export function spellDigits(digits: string): string {
@@ -19,12 +21,12 @@ function spellInteger(digits: string): string {
   for (let index = 0; index < digits.length; index++) {
     const digit = Number(digits[index]);
     const exponent = digits.length - 1 - index;
-    const smallUnit = SMALL_UNITS.charAt((exponent % GROUP_LENGTH) - 1);
+    const smallUnit = SMALL_UNITS_BY_EXPONENT[exponent % GROUP_LENGTH];
     if (digit > 0) {
       group += digit === 1 && smallUnit ? smallUnit : KANJI_DIGITS[digit] + smallUnit;
     }
     if (!smallUnit && group) {
-      spelling += group + LARGE_UNITS.charAt(exponent / GROUP_LENGTH - 1);
+      spelling += group + LARGE_UNITS_BY_GROUP[exponent / GROUP_LENGTH];
       group = '';
     }
   }
@@ -46,6 +48,13 @@ function spellTerm(term: string, isExact: boolean): string {
  * makes a numeral of two consecutive digits positional, as in a date.
  */
 export function spellNumeral(numeral: string, isExact: boolean): string {
+  // Most numerals are one kanji or plain digits, which need no splitting.
+  if (/^\d+$/.test(numeral)) {
+    return spellInteger(numeral);
+  }
+  if (numeral.length === 1) {
+    return numeral;
+  }
   const spelling = splitNumeral(numeral)
     .map(term => spellTerm(term, isExact && term === numeral))
     .join('');

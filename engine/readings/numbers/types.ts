@@ -15,6 +15,8 @@ export interface Numeral extends TextRange {
   surface: string;
   /** The output of `spellNumeral`. */
   spelling: string;
+  /** The reading without a counter. */
+  reading: string;
 }
 
 /** Text after a numeral, with its reading before any sound change. */
