@@ -1,7 +1,7 @@
 import contextRules from '../../../data/numbers/contextRules.json';
 import type { TextRange } from '../../token';
 
-/** A rule with neither `reading` nor `counter` keeps the regular reading and hides the rules after it. */
+/** A rule with only a `pattern` keeps the regular reading and hides the rules after it. */
 export interface ContextRule {
   /** A regular expression over `before<numeral>after`, in which `after` starts behind the counter. */
   pattern: string;
@@ -11,6 +11,8 @@ export interface ContextRule {
   counter?: string;
   /** True if `reading` is an ordinary word rather than a quantity. */
   isLexiconWord?: boolean;
+  /** True if the kanji is the stem of a verb rather than a counter (何着ていく). */
+  isVerbStem?: boolean;
 }
 
 const CONTEXT_LENGTH = 6;

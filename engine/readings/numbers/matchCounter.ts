@@ -68,7 +68,7 @@ function readCounter(
   const rule = findContextRule(text, numeral, surface);
   const counter = rule?.counter ?? toCounterKey(surface);
   const suffix = matchSuffix(text, numeral.end + surface.length, counter, isBoundary);
-  if (!suffix) {
+  if (!suffix || rule?.isVerbStem) {
     return null;
   }
 

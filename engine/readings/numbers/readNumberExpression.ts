@@ -3,6 +3,7 @@ import lexiconOverrides from '../../../data/numbers/lexiconOverrides.json';
 import { matchCounter, toCounterKey } from './matchCounter';
 import { placeNumberRuby, placeNumeralRuby } from './placeNumberRuby';
 import { readDigitSequence } from './readDigitSequence';
+import { readFraction } from './readFraction';
 import { scanNumeral } from './scanNumeral';
 import { readSpelling } from './soundChanges';
 import { spellNumeral } from './spellNumeral';
@@ -125,5 +126,9 @@ export function readNumberExpression(
   if (!numeral) {
     return readPrefixedQuantity(text, start, isBoundary);
   }
-  return readDigitSequence(text, start, isBoundary) ?? readQuantity(text, numeral, isBoundary);
+  return (
+    readDigitSequence(text, start, isBoundary) ??
+    readFraction(text, start, isBoundary) ??
+    readQuantity(text, numeral, isBoundary)
+  );
 }

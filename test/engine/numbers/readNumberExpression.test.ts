@@ -49,6 +49,10 @@ describe.each([
     'approximations',
     `二三日=にさんにち 四五人=しごにん 十数年=じゅうすうねん 数日=すうじつ 五六百円=ごろっぴゃくえん`,
   ],
+  [
+    'fractions',
+    `1/2個=にぶんのいっこ 1/4本=よんぶんのいっぽん 2/3カップ=さんぶんのにかっぷ 1/2玉=にぶんのいちたま 1/2個分=にぶんのいっこぶん`,
+  ],
   ['phone numbers', `03-1234-5678=ぜろさんのいちにさんよんのごろくななはち`],
 ])('%s', (_kind, cases) => {
   test.each(parseCases(cases))('reads %s as %s', (text, reading) => {
@@ -68,6 +72,8 @@ test.each([
   ['1.5か月', ['1.5=いってんご', '月=げつ']],
   ['3ケ月', ['3ケ月=さんかげつ']],
   ['2階建て', ['2階建=にかいだ']],
+  ['1/2個', ['1/2個=にぶんのいっこ']],
+  ['2/3カップ', []],
   ['2000年', ['年=ねん']],
   ['1980年代', ['年代=ねんだい']],
   ['二〇二六年', ['二〇二六年=にせんにじゅうろくねん']],
@@ -104,6 +110,10 @@ test.each([
   '数',
 ])('leaves the lexicon word %s alone', text => {
   expect(readSingleMorpheme(text)).toBeNull();
+});
+
+test.each(['1/2日', '1/4号', '3/2本', '1/25個'])('does not read %s as a fraction', text => {
+  expect(readSplitText(text)?.end).toBe(1);
 });
 
 test('overrides a lexicon word that is a number with an everyday counter', () => {
