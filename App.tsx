@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './src/components/DoubleTapGuard';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ToastProvider } from './src/components/ToastProvider';
 import { ScreenStack } from './src/navigation/ScreenStack';
@@ -27,13 +28,15 @@ function ThemedScreens(): ReactElement {
 
   return (
     <ThemeProvider scheme={appearance === 'system' ? systemScheme : appearance}>
-      <ToastProvider>
-        <TranslationPackProvider>
-          <ErrorBoundary>
-            <ScreenStack />
-          </ErrorBoundary>
-        </TranslationPackProvider>
-      </ToastProvider>
+      <DoubleTapGuard>
+        <ToastProvider>
+          <TranslationPackProvider>
+            <ErrorBoundary>
+              <ScreenStack />
+            </ErrorBoundary>
+          </TranslationPackProvider>
+        </ToastProvider>
+      </DoubleTapGuard>
     </ThemeProvider>
   );
 }

@@ -4,11 +4,19 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View, type HostInstance } from 'react-native';
+import {
+  AccessibilityInfo,
+  Pressable,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type HostInstance,
+} from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../theme/ThemeProvider';
 import { RADII, SHADOWS, SIZES } from '../theme/tokens';
+import { useBlockSecondTap } from './DoubleTapGuard';
 
 export const SHEET_ANIMATION_MS = 220;
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
@@ -49,6 +57,7 @@ export function SheetPanel({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const blockSecondTap = useBlockSecondTap();
   const sheetRef = useRef<BottomSheet>(null);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const handleRef = useRef<HostInstance>(null);
@@ -73,6 +82,11 @@ export function SheetPanel({
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [scrollResetKey]);
 
+  function handleClosePress(event: GestureResponderEvent): void {
+    blockSecondTap(event);
+    onClose();
+  }
+
   function focusHandleWhenOpened(snapIndex: number): void {
     if (snapIndex === 0 && handleRef.current) {
       AccessibilityInfo.sendAccessibilityEvent(handleRef.current, 'focus');
@@ -87,7 +101,12 @@ export function SheetPanel({
       onAccessibilityEscape={onClose}
     >
       {hasScrim && (
-        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={handleClosePress}
+        />
       )}
       <BottomSheet
         ref={sheetRef}
@@ -118,7 +137,7 @@ export function SheetPanel({
               accessibilityHint={label}
               className="w-20 items-center justify-center self-center"
               hitSlop={HANDLE_HIT_SLOP}
-              onPress={onClose}
+              onPress={handleClosePress}
               style={styles.handle}
             >
               <View className="h-1 w-9 rounded-full bg-hairline" />

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type GestureResponderEvent, type HostInstance } from 'react-native';
 import type { Token } from '../../../engine/token';
+import { useBlockSecondTap } from '../../components/DoubleTapGuard';
 import { RubyRow, type RubyRowProps } from '../../components/ruby/RubyRow';
 import type { Sentence } from '../../passage/sentences';
 import { findWordAt, isWord } from './rowQueries';
@@ -23,6 +24,7 @@ export const PassageRow = memo(function PassageRow({
   onSelect,
   ...rowProps
 }: PassageRowProps): ReactElement {
+  const blockSecondTap = useBlockSecondTap();
   const isAccessible = sentences.length > 0;
   const lookUpActions = sentences
     .flatMap(sentence => tokens.slice(sentence.first, sentence.last + 1))
@@ -31,6 +33,7 @@ export const PassageRow = memo(function PassageRow({
     .map(token => ({ name: String(token.index), label: `Look up ${token.surface}` }));
 
   function selectPressedWord(event: GestureResponderEvent): void {
+    blockSecondTap(event);
     const rowLeft = (event.currentTarget as HostInstance).getBoundingClientRect().left;
     onSelect(findWordAt(rowProps.row, tokens, (event.nativeEvent.pageX - rowLeft) / rowProps.fontSize));
   }

@@ -55,6 +55,11 @@ export function pressButton(page: Page, name: string) {
   return getButton(page, name).click();
 }
 
+/** Input at raw coordinates needs this wait; a locator's `click` does it by itself. */
+export function waitForDoubleTapTimeout(page: Page) {
+  return page.getByTestId('tap-blocker').waitFor({ state: 'detached' });
+}
+
 /** Waits until `text` is visible and resolves with the full text of its element. */
 export function findText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true }).first().textContent();

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import type { FileChooser, Page } from 'playwright-core';
 import { PROJECT_ROOT } from '../../../tools/paths';
-import { getButton, openApp, pressButton } from './app';
+import { getButton, openApp, pressButton, waitForDoubleTapTimeout } from './app';
 
 /** Real OCR loads its models on first use, which is slow on a loaded machine. */
 const RECOGNITION_TIMEOUT_MS = 100_000;
@@ -45,6 +45,7 @@ export async function dragPointer(
   distanceX: number,
   distanceY: number,
 ) {
+  await waitForDoubleTapTimeout(page);
   await page.mouse.move(from.x, from.y);
   await page.mouse.down();
   await page.mouse.move(from.x + distanceX, from.y + distanceY, { steps: 10 });

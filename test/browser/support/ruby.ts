@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { waitForDoubleTapTimeout } from './app';
 
 /** Returns the drawn text and horizontal extent of every run, for each visible ruby row. */
 export async function measureRows(page: Page) {
@@ -39,6 +40,7 @@ export async function tapWord(page: Page, baseText: string) {
     .getByTestId('ruby-base')
     .getByText(baseText, { exact: true })
     .first();
+  await waitForDoubleTapTimeout(page);
   const box = await run.boundingBox();
   await page.mouse.click(box.x + 8, box.y + box.height / 2);
 }
