@@ -2,7 +2,7 @@ import contextRules from '../../../data/numbers/contextRules.json';
 import type { TextRange } from '../../token';
 
 /** A rule with only a `pattern` keeps the regular reading and hides the rules after it. */
-export interface ContextRule {
+interface ContextRule {
   /** A regular expression over `before<numeral>after`, in which `after` starts behind the counter. */
   pattern: string;
   /** The reading of the numeral and the counter together. */

@@ -1,5 +1,5 @@
+import { alignNumberRuby } from './alignNumberRuby';
 import { matchCounter } from './matchCounter';
-import { placeNumberRuby } from './placeNumberRuby';
 import { getIrregularReadings, readSpelling } from './soundChanges';
 import { spellDigits } from './spellNumeral';
 import type { BoundaryPredicate, NumberExpression } from './types';
@@ -33,7 +33,7 @@ export function readFraction(
     ? numerator.reading + counter.reading + suffix.reading
     : match.readings[0];
   const denominatorReading = `${readSpelling(spellDigits(digits[2]))}ぶんの`;
-  const ruby = placeNumberRuby(numerator, { ...match, readings: [quantityReading] }).map(span =>
+  const ruby = alignNumberRuby(numerator, { ...match, readings: [quantityReading] }).map(span =>
     span.start === numerator.start
       ? { start, end: span.end, reading: denominatorReading + span.reading }
       : span,

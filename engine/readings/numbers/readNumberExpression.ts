@@ -1,7 +1,7 @@
 import affixes from '../../../data/numbers/affixes.json';
 import lexiconOverrides from '../../../data/numbers/lexiconOverrides.json';
+import { alignNumberRuby, alignNumeralRuby } from './alignNumberRuby';
 import { matchCounter, toCounterKey } from './matchCounter';
-import { placeNumberRuby, placeNumeralRuby } from './placeNumberRuby';
 import { readDigitSequence } from './readDigitSequence';
 import { readFraction } from './readFraction';
 import { scanNumeral } from './scanNumeral';
@@ -70,7 +70,7 @@ function readBareNumeral(numeral: Numeral, isBoundary: BoundaryPredicate): Numbe
   if (!isBoundary(end) || (canBeWord && isSingleMorpheme(start, end, isBoundary))) {
     return null;
   }
-  return { start, end, reading, ruby: placeNumeralRuby(numeral, reading), alternativeReadings: [] };
+  return { start, end, reading, ruby: alignNumeralRuby(numeral, reading), alternativeReadings: [] };
 }
 
 function readQuantity(
@@ -87,7 +87,7 @@ function readQuantity(
     return null;
   }
   const [reading, ...alternativeReadings] = match.readings;
-  const ruby = placeNumberRuby(counted, match);
+  const ruby = alignNumberRuby(counted, match);
   return { start: numeral.start, end: match.end, reading, ruby, alternativeReadings };
 }
 

@@ -80,7 +80,7 @@ test.each([
   ['1,983本', ['本=ぼん']],
   ['123万4567円', ['万=まん', '円=えん']],
   ['1987万円', ['万円=まんえん']],
-])('places the ruby of %s', (text, expected) => {
+])('aligns the ruby of %s', (text, expected) => {
   expect(formatRuby(text)).toEqual(expected);
 });
 

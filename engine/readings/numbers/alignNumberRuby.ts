@@ -8,7 +8,7 @@ import type { Affix, CounterMatch, Numeral } from './types';
 /** A longer ruby over digits would be several times as wide as the digits are. */
 const MAX_DIGIT_RUBY_LENGTH = 11;
 
-/** Places ruby around the kana of `surface`, which starts at `start`. */
+/** Aligns ruby around the kana of `surface`, which starts at `start`. */
 function splitAroundKana(start: number, surface: string, reading: string): RubySpan[] {
   if (!containsKana(surface)) {
     return surface ? [{ start, end: start + surface.length, reading }] : [];
@@ -36,8 +36,8 @@ function mergeSpans(spans: readonly RubySpan[]): RubySpan[] {
   return merged;
 }
 
-/** Places ruby on the units of a numeral whose digits stay bare: the 万 of 123万4567. */
-function placeUnitRuby({ start, surface }: Numeral): RubySpan[] {
+/** Aligns ruby with the units of a numeral whose digits stay bare: the 万 of 123万4567. */
+function alignUnitRuby({ start, surface }: Numeral): RubySpan[] {
   const spans: RubySpan[] = [];
   for (let index = 0; index < surface.length; index++) {
     if (containsKanji(surface[index])) {
@@ -54,34 +54,34 @@ function hasBareDigits(numeral: Numeral, counter: string): boolean {
   return isYear || (numeral.reading.length > MAX_DIGIT_RUBY_LENGTH && /\d/.test(numeral.surface));
 }
 
-/** Places the ruby of a numeral that has no counter, or a counter without kanji. */
-export function placeNumeralRuby(numeral: Numeral, reading: string): RubySpan[] {
+/** Aligns the ruby of a numeral that has no counter, or a counter without kanji. */
+export function alignNumeralRuby(numeral: Numeral, reading: string): RubySpan[] {
   if (!containsKanji(numeral.surface)) {
     return [];
   }
   const { start, end } = numeral;
-  return hasBareDigits(numeral, '') ? mergeSpans(placeUnitRuby(numeral)) : [{ start, end, reading }];
+  return hasBareDigits(numeral, '') ? mergeSpans(alignUnitRuby(numeral)) : [{ start, end, reading }];
 }
 
-function placeCounterRuby(numeral: Numeral, counter: Affix, reading: string): RubySpan[] {
+function alignCounterRuby(numeral: Numeral, counter: Affix, reading: string): RubySpan[] {
   // Sound changes preserve the length of a counter's reading, except for the か of よっか.
   if (!containsKanji(counter.surface)) {
-    return placeNumeralRuby(numeral, reading.slice(0, -counter.reading.length));
+    return alignNumeralRuby(numeral, reading.slice(0, -counter.reading.length));
   }
   if (hasBareDigits(numeral, counter.surface)) {
     const counterReading = reading.slice(-counter.reading.length).replace(/^っ/, '');
-    return [...placeUnitRuby(numeral), ...splitAroundKana(numeral.end, counter.surface, counterReading)];
+    return [...alignUnitRuby(numeral), ...splitAroundKana(numeral.end, counter.surface, counterReading)];
   }
   return splitAroundKana(numeral.start, numeral.surface + counter.surface, reading);
 }
 
-/** Places the ruby of a numeral with its counter and suffix. */
-export function placeNumberRuby(numeral: Numeral, match: CounterMatch): RubySpan[] {
+/** Aligns the ruby of a numeral with its counter and suffix. */
+export function alignNumberRuby(numeral: Numeral, match: CounterMatch): RubySpan[] {
   const { end, suffix, readings } = match;
   const readingWithoutSuffix = readings[0].slice(0, readings[0].length - suffix.reading.length);
   const suffixReading = readings[0].slice(readingWithoutSuffix.length);
   return mergeSpans([
-    ...placeCounterRuby(numeral, match.counter, readingWithoutSuffix),
+    ...alignCounterRuby(numeral, match.counter, readingWithoutSuffix),
     ...splitAroundKana(end - suffix.surface.length, suffix.surface, suffixReading),
   ]);
 }
