@@ -1,9 +1,11 @@
 import { FULL_WIDTH, HIRAGANA } from './characterClasses';
 
 const INVISIBLE_CHARACTERS = /[\u200b\u2060\ufeff]/g;
+/** Adds half-width katakana and the surrogates of kanji such as 𠮷. */
+const JAPANESE = `${FULL_WIDTH}\\uff66-\\uff9f\\ud840-\\ud8bf\\udc00-\\udfff`;
 /** Spaces elsewhere stay, because they separate a dish from its price or a name from its romanization. */
 const UNSPACED_PAIR = new RegExp(
-  `[${FULL_WIDTH}0-9][${FULL_WIDTH}]|[${FULL_WIDTH}][!?)]|[、。「」]|[のはがをにでと][0-9]`,
+  `[${JAPANESE}0-9][${JAPANESE}]|[${JAPANESE}][!?)]|[、。「」]|[のはがをにでと][0-9]`,
 );
 const MIXED_SCRIPT_PAIR = new RegExp(`[A-Za-z][${FULL_WIDTH}]|[${FULL_WIDTH}][A-Za-z]`);
 const RUNNING_TEXT = new RegExp(`[${HIRAGANA}]`);

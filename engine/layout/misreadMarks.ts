@@ -12,14 +12,15 @@ const COMMON_REWRITES: readonly Rewrite[] = [
   [/([0-9])\.(?=[0-9]{2}0円)/g, '$1,'],
   [/([¥￥] ?[0-9]+)\.(?=[0-9]{3})/g, '$1,'],
   // The upper stroke of ? or ! is read as a digit in addition to the mark itself.
-  [new RegExp(`(?![はがでもと])([${HIRAGANA}])(?:[27](?=[?？]$)|1(?=[!！]$))`), '$1'],
+  // A real digit can follow a particle, 残り or その.
+  [new RegExp(`([${HIRAGANA}])(?<![はがでもとにり]|から|その)(?:[27](?=[?？]$)|1(?=[!！]$))`), '$1'],
 ];
 
 const VERTICAL_REWRITES: readonly Rewrite[] = [
   // The edge of the adjacent column is read as a run of thin Latin characters.
   [new RegExp(`^(?=[^${KANA}${KANJI}]*[ijl|])(?:[ijlIv14|_,:'" ]{2,}|\\|)(?=${LETTER})`), ''],
   // A vertical ellipsis is read as colons and middle dots.
-  [/[:・…]*(?::[・…:]|[・…]:|[⋮︙])[:・…]*/g, '…'],
+  [/(?<![:・…])[:・…]*(?::[・…:]|[・…]:|[⋮︙])[:・…]*/g, '…'],
   [new RegExp(`([${HIRAGANA}]):$`), '$1…'],
   // Manga lettering slants its exclamation marks.
   [new RegExp(`([${HIRAGANA}])ノ?/$`), '$1！'],

@@ -3,6 +3,8 @@ import { readSelected } from './support';
 
 test.each([
   ['今日 は 晴れ です 。', '今日は晴れです。'],
+  ['𠮷 野 家 の 𩸽', '𠮷野家の𩸽'],
+  ['ｵ ﾆ ｷﾞ ﾘ', 'ｵﾆｷﾞﾘ'],
   ['天丼 980 円', '天丼 980円'],
   ['朝 の 9 時 から', '朝の9時から'],
   ['Free  Wi-Fi あり ます', 'Free Wi-Fiあります'],
@@ -60,6 +62,9 @@ test.each([
   'もー嫌',
   'ホテルへ行く',
   '答えは2?',
+  '残り1！',
+  'その2？',
+  'ここから1！',
   '第一章　港',
 ])('leaves %s unchanged', text => {
   expect([printRow, printColumn].flatMap(printLine => readSelected([printLine(text, 0, 0)]))).toEqual([
