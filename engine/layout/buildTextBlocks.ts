@@ -8,7 +8,7 @@ import { joinTexts, normalizeLineText } from './lineText';
 import { correctLookAlikes } from './lookAlikes';
 import { correctMisreadMarks } from './misreadMarks';
 import { collectParagraphs, type Paragraph } from './paragraphs';
-import { removePrintedFurigana } from './printedFurigana';
+import { findPossibleLabels, findPrintedFurigana } from './printedFurigana';
 import { orderSections } from './readingOrder';
 import { groupIntoRegions } from './regions';
 import { attachRowValues } from './rowValues';
@@ -17,12 +17,31 @@ import { mergeSplitLines } from './splitLines';
 import { computeMedianBy } from './statistics';
 import type { Quad, RecognizedLine, RecognizedPage, TextBlock } from './types';
 
-function findSections(locatedLines: readonly LocatedLine[], scoreText: TextScorer): Section[] {
+function groupIntoSections(lines: readonly LayoutLine[], scoreText: TextScorer): Section[] {
+  const rows = attachRowValues(mergeSplitLines(lines));
+  return groupIntoRegions(rows).flatMap(region => divideIntoSections(region, scoreText));
+}
+
+function findSections(
+  locatedLines: readonly LocatedLine[],
+  scoreText: TextScorer,
+): Record<'selected' | 'unselected', Section[]> {
   const lines = assignDirections(createFragments(locatedLines)).map(line =>
     createLine({ ...line, text: correctMisreadMarks(line.text, line.direction) }, line.direction),
   );
-  const rows = attachRowValues(mergeSplitLines(removePrintedFurigana(lines)));
-  return groupIntoRegions(rows).flatMap(region => divideIntoSections(region, scoreText));
+  const furigana = findPrintedFurigana(lines);
+  const sections = groupIntoSections(
+    lines.filter(line => !furigana.has(line)),
+    scoreText,
+  );
+  const incidentalSections = findIncidentalSections(sections, scoreText);
+  return {
+    selected: sections.filter(section => !incidentalSections.has(section)),
+    unselected: [
+      ...incidentalSections,
+      ...groupIntoSections(findPossibleLabels(furigana, sections), scoreText),
+    ],
+  };
 }
 
 function computeOutline(lines: readonly LayoutLine[]): Quad {
@@ -60,17 +79,12 @@ export function buildTextBlocks(page: RecognizedPage, scoreText: TextScorer): Te
   const lines = page.lines
     .map(line => ({ ...line, text: normalizeLineText(line.text) }))
     .filter(line => line.text !== '');
-  const sections = findSections(lines.filter(hasGeometry), scoreText);
-  const incidentalSections = findIncidentalSections(sections, scoreText);
-  const createBlocks = (isSelectedByDefault: boolean): TextBlock[] => {
-    const orderedSections = orderSections(
-      sections.filter(section => incidentalSections.has(section) !== isSelectedByDefault),
-    );
-    return collectParagraphs(orderedSections, scoreText).map(paragraph =>
+  const { selected, unselected } = findSections(lines.filter(hasGeometry), scoreText);
+  const createBlocks = (sections: Section[], isSelectedByDefault: boolean): TextBlock[] =>
+    collectParagraphs(orderSections(sections), scoreText).map(paragraph =>
       createBlock(paragraph, isSelectedByDefault),
     );
-  };
   const unlocatedBlocks = lines.filter(line => !hasGeometry(line)).map(createUnlocatedBlock);
-  const blocks = [...createBlocks(true), ...unlocatedBlocks, ...createBlocks(false)];
+  const blocks = [...createBlocks(selected, true), ...unlocatedBlocks, ...createBlocks(unselected, false)];
   return blocks.map(block => ({ ...block, text: correctLookAlikes(block.text, block.direction, scoreText) }));
 }

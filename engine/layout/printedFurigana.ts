@@ -2,8 +2,14 @@ import { containsKanji } from '../text/script';
 import { KANA, KANJI } from './characterClasses';
 import { expandBox, getCenter, getLength, getOverlap } from './geometry';
 import { getSizeRatio, type LayoutLine } from './layoutLine';
+import type { Row } from './rowValues';
+import type { Section } from './sections';
 import { createBoxSearch } from './spatialIndex';
 import { clampValue } from './statistics';
+import { endsSentence } from './textCues';
+
+/** Maps each line of furigana to the lines that it annotates. */
+type BasesByFurigana = Map<LayoutLine, LayoutLine[]>;
 
 /** Furigana is half the size of its base text; padded boxes make it look larger. */
 const MAX_SIZE_RATIO = 0.7;
@@ -53,15 +59,38 @@ function annotates(line: LayoutLine, base: LayoutLine): boolean {
   );
 }
 
-/** Drops small kana lines that sit above, or to the right of, kanji. */
-export function removePrintedFurigana(lines: readonly LayoutLine[]): LayoutLine[] {
+/** Finds the small kana lines that sit above, or to the right of, kanji. */
+export function findPrintedFurigana(lines: readonly LayoutLine[]): BasesByFurigana {
   const searchLines = createBoxSearch(lines);
-  const isFurigana = (line: LayoutLine): boolean => {
+  const basesByFurigana: BasesByFurigana = new Map();
+  for (const line of lines) {
     const bases = searchLines(expandBox(line.box, 2 * line.characterSize)).filter(base =>
       annotates(line, base),
     );
     const endPositions = [line.inline.start + line.characterSize, line.inline.end - line.characterSize];
-    return endPositions.every(position => bases.some(base => hasKanjiNear(base, position)));
-  };
-  return lines.filter(line => !isFurigana(line));
+    if (endPositions.every(position => bases.some(base => hasKanjiNear(base, position)))) {
+      basesByFurigana.set(line, bases);
+    }
+  }
+  return basesByFurigana;
+}
+
+function isHeading([firstRow, ...otherRows]: readonly Row[]): boolean {
+  return !endsSentence(firstRow.text) && otherRows.every(row => row.role === 'value');
+}
+
+/** Returns the supposed furigana of headings and dishes, which can also be a label: おすすめ above 天丼. */
+export function findPossibleLabels(
+  basesByFurigana: BasesByFurigana,
+  sections: readonly Section[],
+): LayoutLine[] {
+  // A line's quads identify it after it has been merged into a row.
+  const headingQuads = new Set(
+    sections
+      .flatMap(section => (section.isProse ? [] : section.paragraphs.filter(isHeading)))
+      .flatMap(([row]) => row.imageQuads),
+  );
+  return Array.from(basesByFurigana)
+    .filter(([, bases]) => bases.some(base => headingQuads.has(base.imageQuads[0])))
+    .map(([line]) => line);
 }

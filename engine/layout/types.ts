@@ -26,6 +26,6 @@ export interface TextBlock {
   /** One for each column or tier that the block runs through; none when its lines have no geometry. */
   outlines: Quad[];
   direction: TextDirection;
-  /** False for page numbers, running heads and low-confidence fragments. */
+  /** False for page numbers, running heads, low-confidence fragments and small kana beside a heading. */
   isSelectedByDefault: boolean;
 }

@@ -91,6 +91,31 @@ describe.each(['horizontal', 'vertical'] as const)('%s prose', direction => {
     expect(readSelected(lines)).toEqual(['島へ渡る船']);
   });
 
+  test.each(['おすすめ', 'ミニ', '2'])('lists a small %s beside a heading as an unselected block', text => {
+    expect(buildBlocks([printLine(text, 0, -0.6, 0.5), printLine('天丼', 0, 0)])).toMatchObject([
+      { text: '天丼', isSelectedByDefault: true },
+      { text, isSelectedByDefault: false },
+    ]);
+  });
+
+  test('lists a small kana word beside a dish with a price', () => {
+    const lines = [printLine('おすすめ', 0, -0.6, 0.5), printLine('天丼', 0, 0), printLine('九百円', 10, 0)];
+    expect(buildBlocks(lines).map(block => block.text)).toEqual(['天丼 九百円', 'おすすめ']);
+  });
+
+  test('leaves out the furigana of a one-line sentence', () => {
+    const lines = [printLine('はや', 0, -0.5, 0.5), printLine('早く逃げろ！', 0, 0)];
+    expect(buildBlocks(lines).map(block => block.text)).toEqual(['早く逃げろ！']);
+  });
+
+  test('leaves out the furigana of a paragraph that the page cuts after one line', () => {
+    const lines = [
+      ...printStack(direction, [...PARAGRAPH_LINES, '　坂の上の図書館からは灯台']),
+      printLine('さか', 1, 4.6, 0.5),
+    ];
+    expect(buildBlocks(lines).map(block => block.text)).toEqual([PARAGRAPH, '坂の上の図書館からは灯台']);
+  });
+
   test('keeps a small kana line that is beside no kanji', () => {
     expect(readSelected([printLine('あつあつ', 0, -0.6, 0.5), printLine('ラーメン', 0, 0)])).toEqual([
       'あつあつ',
