@@ -38,8 +38,9 @@ soegana-text > ruby > rt::before {
   text-emphasis-style: dot;
 }
 
+/* Important, because a page's `all: unset` reset would otherwise make its text inherit the mark. */
 :where(:root:lang(ja) > *),
 :where(:root:lang(ja))::before,
 :where(:root:lang(ja))::after {
-  text-emphasis-style: none;
+  text-emphasis-style: none !important;
 }

@@ -97,6 +97,16 @@ test('is unaffected by the page’s rules for children and ruby', async () => {
   expect(await page.locator('p rt').first().isVisible()).toBe(true);
 });
 
+test('puts no emphasis marks on a page that resets all properties', async () => {
+  const page = await openAnnotatedPage('<style>:where(:not(html)) { all: unset; display: revert }</style>');
+
+  const emphasisStyle = await page
+    .locator('footer')
+    .evaluate(footer => getComputedStyle(footer).textEmphasisStyle);
+
+  expect(emphasisStyle).toBe('none');
+});
+
 test('annotates an open shadow root under a strict content security policy', async () => {
   const page = await openAnnotatedPage(
     `<div><template shadowrootmode="open"><p>${SENTENCE}</p></template></div>`,
