@@ -1,4 +1,5 @@
 import type { RubySpan } from '../../engine/token';
+import { TEXT_EMPTIED_EVENT, TEXT_RELEASED_EVENT } from '../common/textNodeEvents';
 import { isComment, isElement, isText } from './nodeTypes';
 import { findBoundaryPoint, isSameRun, splitIntoSegments, type Segment, type TextRun } from './textRun';
 import { createRubyNodes, createWrapper, findEnclosingWrapper, isWrapper, unwrapInto } from './wrapper';
@@ -142,7 +143,7 @@ export class AnnotationRegistry {
     run.nodes[run.nodes.length - 1].after(wrapper);
     const annotation: Annotation = { run, parent: wrapper.parentNode, wrapper, renderings };
     for (const node of run.nodes) {
-      node.data = '';
+      emptyTextNode(node);
       this.annotationsByNode.set(node, annotation);
     }
     this.annotationsByNode.set(wrapper, annotation);
@@ -157,6 +158,7 @@ export class AnnotationRegistry {
     [wrapper, ...run.nodes].forEach(node => this.annotationsByNode.delete(node));
     this.annotations.delete(annotation);
     this.textLength -= run.text.length;
+    run.nodes.forEach(node => node.dispatchEvent(new Event(TEXT_RELEASED_EVENT)));
 
     if (mutatedNodes.has(wrapper) && !run.nodes.some(node => mutatedNodes.has(node))) {
       unwrapInto(wrapper, run.nodes[0]);
@@ -168,6 +170,14 @@ export class AnnotationRegistry {
         node.data = run.nodeTexts[index];
       }
     });
+  }
+}
+
+function emptyTextNode(node: Text): void {
+  const text = node.data;
+  if (text !== '') {
+    node.data = '';
+    node.dispatchEvent(new CustomEvent(TEXT_EMPTIED_EVENT, { detail: text, composed: true }));
   }
 }
 

@@ -59,9 +59,12 @@ export async function waitForValue<Value>(readValue: () => Value | Promise<Value
 }
 
 /** Returns the element's text with each ruby that the extension displays written as `[base|reading]`. */
-export function readAnnotatedText(locator: Locator) {
+function readAnnotatedText(locator: Locator) {
   return locator.evaluate(function formatNode(node) {
-    const text = node.nodeType === Node.TEXT_NODE ? node.data : [...node.childNodes].map(formatNode).join('');
+    const text =
+      node.nodeType === Node.TEXT_NODE
+        ? node.substringData(0, node.length)
+        : [...node.childNodes].map(formatNode).join('');
     const isAddedRuby = node.localName === 'ruby' && node.lastElementChild.dataset.reading;
     return isAddedRuby
       ? `[${text}|${getComputedStyle(node.lastElementChild, '::before').content.slice(1, -1)}]`

@@ -31,6 +31,13 @@ async function waitForAnnotationPass(page) {
 test.each([
   ['textNode.data = "水を飲む"', '[水|みず]を[飲|の]む'],
   ['textNode.data = ""', ''],
+  ['textNode.data = "\\ufeff猫"', '\ufeff[猫|ねこ]'],
+  ['if (textNode.data !== "") textNode.data = ""', ''],
+  ['textNode.appendData("猫")', '[本|ほん]を[読|よ]む[猫|ねこ]'],
+  ['textNode.insertData(0, "猫が")', '[猫|ねこ]が[本|ほん]を[読|よ]む'],
+  ['textNode.data += "猫"', '[本|ほん]を[読|よ]む[猫|ねこ]'],
+  ['textNode.nodeValue += "猫"; textNode.nodeValue += "だ"', '[本|ほん]を[読|よ]む[猫|ねこ]だ'],
+  ['textNode.textContent = `「${textNode.textContent}」`', '「[本|ほん]を[読|よ]む」'],
   ['paragraph.firstChild.nodeValue = "水を飲む"', '[水|みず]を[飲|の]む'],
   ['paragraph.lastChild.textContent = "水を飲む"', '[水|みず]を[飲|の]む'],
   ['paragraph.textContent = "水を飲む"', '[水|みず]を[飲|の]む'],
@@ -100,6 +107,30 @@ test('text streamed with appendData arrives whole', async () => {
     }
   }, SENTENCE);
   await waitForText(page.locator('aside'), ANNOTATED_SENTENCE);
+});
+
+test('a replacement that the page applies to every text node keeps the rest of the text', async () => {
+  const page = await openScriptedPage();
+
+  await page.evaluate(() => {
+    const walker = document.createTreeWalker(paragraph, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      walker.currentNode.nodeValue = walker.currentNode.nodeValue.replace('を', 'も');
+    }
+  });
+
+  await waitForText(page.locator('p'), '[本|ほん]も[読|よ]む');
+});
+
+test('follows text appended to a node in a shadow root', async () => {
+  const page = await browser.openPage(
+    createHtml('<div><template shadowrootmode="open"><p>本を読む</p></template></div>'),
+  );
+  await waitForText(page.locator('p'), '[本|ほん]を[読|よ]む');
+
+  await page.locator('p').evaluate(element => (element.firstChild.data += '猫'));
+
+  await waitForText(page.locator('p'), '[本|ほん]を[読|よ]む[猫|ねこ]');
 });
 
 test('a reading follows a change in a neighbouring element', async () => {

@@ -24,7 +24,7 @@ describe.each(BROWSER_NAMES)('the %s package', browserName => {
       'lexicon.bin',
       manifest.action.default_popup,
       ...(manifest.background.scripts ?? [manifest.background.service_worker]),
-      ...manifest.content_scripts.flatMap(({ js, css }) => [...js, ...css]),
+      ...manifest.content_scripts.flatMap(({ js, css = [] }) => [...js, ...css]),
       ...Object.values(manifest.icons),
     ];
     expect(paths.filter(path => !existsSync(join(directory, path)))).toEqual([]);

@@ -46,6 +46,15 @@ test('turning furigana off leaves the page’s own text nodes with their own dat
   expect(children).toEqual(['今', '日は新しい', '', '本を読みます。']);
 });
 
+test('turning furigana off leaves no property on the page’s text nodes', async () => {
+  const page = await browser.openPage(createHtml(`<p>${SENTENCE}</p>`));
+  await waitForText(page.locator('p'), ANNOTATED_SENTENCE);
+
+  await disableSite(page);
+
+  expect(await page.locator('p').evaluate(paragraph => Reflect.ownKeys(paragraph.firstChild))).toEqual([]);
+});
+
 test('turning furigana off restores a clone of an annotated element', async () => {
   const page = await browser.openPage(createHtml(`<p>${SENTENCE}</p>`));
   await waitForText(page.locator('p'), ANNOTATED_SENTENCE);
