@@ -1,3 +1,4 @@
+import { containsJapanese } from '../text/script';
 import type { Token } from '../token';
 import { createWordQuery } from './createWordQuery';
 import { findKanji } from './database';
@@ -37,7 +38,7 @@ export async function describeWord(
     findKanji(sql, normalizedSurface),
   ]);
   const [entry] = entries;
-  const isName = pos === 'properNoun' && !definesName(entry);
+  const isName = pos === 'properNoun' && containsJapanese(lemma) && !definesName(entry);
   const isFunctionWord = query.pos === 'particle' || query.pos === 'auxiliary';
   return {
     token: { ...tokens[index], senseId: entry && !isName ? entry.senses[0].id : null },

@@ -1,6 +1,6 @@
 import { containsKanji } from '../text/script';
 import type { PartOfSpeech } from '../token';
-import { findBaseVerb, listVerbsOfStem } from './conjugation/baseVerbs';
+import { removePotential, removeVoice, STEM_CONVERTERS } from './conjugation/baseVerbs';
 import { isCaseParticle } from './neighbours';
 import type { WordQuery } from './types';
 
@@ -30,7 +30,7 @@ const AFFIX_PENALTIES: readonly (readonly [pattern: RegExp, penalty: number])[] 
 const HUMBLE_VERB_PATTERN = /^お(.+)する$/;
 const HUMBLE_VERB_PENALTY = 3;
 const DERIVED_VERB_PENALTY = 1.5;
-const KANA_BASE_VERB_PENALTY = 5;
+const LAST_RESORT_PENALTY = 9;
 const FIXED_FORM_PENALTY = -6;
 const NOMINAL_STEM_PENALTY = -5;
 const ADVERBIAL_FORM_PENALTY = -1;
@@ -38,18 +38,18 @@ const SURFACE_PENALTY = 5;
 
 /** Whether a bare verb stem stands where a noun would, as にぎり does in 特上にぎり. */
 function isNominalStem({ lemma, normalizedSurface, pos, neighbours: { before, after } }: WordQuery): boolean {
-  const isStem = listVerbsOfStem(normalizedSurface).includes(lemma);
+  const isStem = STEM_CONVERTERS.some(toVerb => toVerb(normalizedSurface) === lemma);
   const hasArgument = before.length > 0 && (isCaseParticle(before[0]) || before[0].pos === 'verb');
   const precedesNoun =
     after.length === 0 || /^(noun|number)$/.test(after[0].pos) || /^[のをがは¥(]$/.test(after[0].lemma);
   return pos === 'verb' && isStem && normalizedSurface.length > 1 && !hasArgument && precedesNoun;
 }
 
-/** Whether an adjective's く-form modifies a verb, as in 早く起きる but not 早くなる. */
-function isAdverbialForm({ lemma, normalizedSurface, pos, neighbours: { after } }: WordQuery): boolean {
+/** Whether よく or 早く is an adverb with senses of its own, as in 早く起きる but not 早くなる. */
+function isAdverbialForm({ normalizedSurface, pos, neighbours: { after } }: WordQuery): boolean {
   return (
     pos === 'iAdjective' &&
-    normalizedSurface === `${lemma.slice(0, -1)}く` &&
+    /^[よ良早]く$/.test(normalizedSurface) &&
     !/^(なる|する|ない|ある|[、はも])$/.test(after[0]?.lemma ?? '')
   );
 }
@@ -82,17 +82,17 @@ function listVerbVariants({
     penalty,
   });
   if (HUMBLE_VERB_PATTERN.test(lemma)) {
-    return [0, 1].map(index => ({
-      ...createVariant(
-        verb => listVerbsOfStem(verb.replace(HUMBLE_VERB_PATTERN, '$1'))[index],
-        HUMBLE_VERB_PENALTY,
-      ),
+    return STEM_CONVERTERS.map(toVerb => ({
+      ...createVariant(verb => toVerb(verb.replace(HUMBLE_VERB_PATTERN, '$1')), HUMBLE_VERB_PENALTY),
       surface: surface.slice(1),
     }));
   }
+  // A verb in kana or in す often only looks derived: さらす is not a form of さる.
+  const baseVerbPenalty =
+    containsKanji(lemma) && lemma.endsWith('る') ? DERIVED_VERB_PENALTY : LAST_RESORT_PENALTY;
   return [
-    // A base verb is the more frequent word, which in kana must not be enough to turn とれる into とる.
-    createVariant(findBaseVerb, containsKanji(lemma) ? DERIVED_VERB_PENALTY : KANA_BASE_VERB_PENALTY),
+    createVariant(removePotential, baseVerbPenalty),
+    createVariant(removeVoice, baseVerbPenalty),
     // The analyzer derives 接して from the literary 接す, and あった always from ある.
     createVariant(verb => verb.replace(/す$/, 'する'), DERIVED_VERB_PENALTY),
     createVariant(verb => (surface.startsWith('あっ') ? 'あう' : verb), DERIVED_VERB_PENALTY),

@@ -4,7 +4,7 @@ import { isUsuallyKana, type RankedEntry, rankEntries } from './rankEntries';
 import { findPosLabel, USAGE_LABELS } from './tagLabels';
 import type { ConjugationStep, DictEntry, KanjiDetails, SqlQuery, WordQuery } from './types';
 
-export interface LookupResult {
+interface LookupResult {
   entries: DictEntry[];
   /** How the word derives from the first entry. */
   conjugation: ConjugationStep[];

@@ -1,4 +1,5 @@
 import type { TextRange, Token } from '../token';
+import { removePotential } from './conjugation/baseVerbs';
 import { isWord } from './neighbours';
 
 /** Consecutive tokens, in a form under which the dictionary may list them as a phrase. */
@@ -14,7 +15,7 @@ const MAX_PHRASE_TOKEN_COUNT = 7;
 const PATTERN_START = /(なければ|なくて[はも]?|ない|なきゃ|なくちゃ|ねば|ざる|ずに?|[てで][はも]?)$/;
 /** Sequences that EDICT lists as idioms, but that nearly always have their literal meaning. */
 const LITERAL_SEQUENCES =
-  /^(.れ[はが]|ここに|こと[にで]|ところ[でが]|(とき|時)に|をして|にして|ものを|といい|と(いっ|言っ)[たて]|そのこと|その中|ある(とき|時)|[てで][はも]|ないで?す?か?)$/;
+  /^(.れ[はが]|ここに|こと[にで]|ところ[でが]|(とき|時)に|をして|にして|ものを|といい|と(いっ|言っ)[たて]|そのこと|その中|ある(とき|時)|て[はも]|では|ないで?す?か?)$/;
 
 function toPlainNegative(text: string): string {
   return text
@@ -25,12 +26,15 @@ function toPlainNegative(text: string): string {
 
 /** Maps each spelling in which `token` can end a phrase to its reading. */
 function listEndings({ normalizedSurface, reading, lemma, lemmaReading }: Token): Map<string, string> {
-  return new Map([
+  const endings = new Map([
     [normalizedSurface, reading],
     [toPlainNegative(normalizedSurface), toPlainNegative(reading)],
     [lemma, lemmaReading],
-    ...(lemma === 'です' ? ([['だ', 'だ']] as const) : []),
+    [lemma.replace(/^です$/, 'だ'), lemmaReading.replace(/^です$/, 'だ')],
+    [removePotential(lemma), removePotential(lemmaReading)],
   ]);
+  endings.delete('');
+  return endings;
 }
 
 function listForms(tokens: readonly Token[], firstIndex: number, lastIndex: number): PhraseCandidate[] {

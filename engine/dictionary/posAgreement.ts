@@ -16,7 +16,7 @@ const EDICT_CODES: Record<PartOfSpeech, readonly [equal: RegExp, related?: RegEx
   adnominal: [/^adj-(pn|f)$/, /^(exp|pn|adj-na)$/],
   conjunction: [/^conj$/, /^(exp|adv)$/],
   interjection: [/^int$/, /^(exp|conj|adv)$/],
-  particle: [/^(prt|conj)$/, /^(exp|aux|adv)$/],
+  particle: [/^(prt|conj)$/, /^(exp|aux)$/],
   auxiliary: [/^(aux.*|cop)$/, /^(exp|prt|suf)$/],
   prefix: [/pref$/, NOUN_LIKE_CODES],
   suffix: [/suf$|^ctr$/, NOUN_LIKE_CODES],

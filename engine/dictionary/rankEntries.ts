@@ -1,3 +1,4 @@
+import { toKatakana } from '../text/kana';
 import { containsKanji } from '../text/script';
 import { parseConjugation } from './conjugation/parseConjugation';
 import { listWordClasses } from './conjugation/wordClasses';
@@ -6,7 +7,7 @@ import { findRecords, toSearchKey } from './database';
 import { hasGlossOverlap, listGlossWords } from './glossOverlap';
 import { type LemmaVariant, listLemmaVariants } from './lemmaVariants';
 import { computePosAgreement } from './posAgreement';
-import { isRareSense, type RankedSense, type RankingContext, rankSenses } from './rankSenses';
+import { type RankedSense, type RankingContext, rankSenses, scoreRarity } from './rankSenses';
 import type { EntryRecord, FormRecord } from './records';
 import type { ConjugationStep, SqlQuery, WordQuery } from './types';
 
@@ -27,7 +28,6 @@ const KANA_SPELLING_WEIGHTS = { common: 2.5, regular: 1.5, irregular: 0 };
 const EXACT_SCRIPT_WEIGHT = 2;
 const CONJUGATION_WEIGHT = 5;
 const GLOSS_OVERLAP_WEIGHT = 1;
-const RARE_WEIGHT = -2;
 const CONTEXT_WORD_COUNT = 3;
 
 function scoreForm(form: FormRecord, { lemma, reading }: LemmaVariant): number {
@@ -52,7 +52,9 @@ export function isUsuallyKana({ form, senses }: RankedEntry): boolean {
 
 function scoreEntry(entry: RankedEntry, { features, glossWords }: RankingContext): number {
   const { record, variant, form, conjugation, senses } = entry;
-  const isUsualSpelling = isUsuallyKana(entry) && form.reading === variant.lemma;
+  // Native words are also written in katakana (リス), but loanwords are not written in hiragana.
+  const isUsualSpelling =
+    isUsuallyKana(entry) && [form.reading, toKatakana(form.reading)].includes(variant.lemma);
   const homophoneScore =
     sumWeights(record.kanaWeights, features) + (isUsualSpelling ? KANA_SPELLING_WEIGHTS[form.usage] : 0);
   return (
@@ -66,14 +68,14 @@ function scoreEntry(entry: RankedEntry, { features, glossWords }: RankingContext
     (containsKanji(variant.lemma) ? 0 : homophoneScore) +
     (conjugation === null ? 0 : CONJUGATION_WEIGHT) +
     (hasGlossOverlap(senses[0].sense.glosses, glossWords) ? GLOSS_OVERLAP_WEIGHT : 0) +
-    (isRareSense(senses[0].sense) ? RARE_WEIGHT : 0)
+    scoreRarity(senses[0].sense)
   );
 }
 
 function sortByScore<Item>(items: readonly Item[], computeScore: (item: Item) => number): Item[] {
   return items
-    .map((item, index) => ({ item, index, score: computeScore(item) }))
-    .sort((left, right) => right.score - left.score || left.index - right.index)
+    .map(item => ({ item, score: computeScore(item) }))
+    .sort((left, right) => right.score - left.score)
     .map(({ item }) => item);
 }
 

@@ -30,8 +30,8 @@ const TRANSITIVITY_WEIGHT = 0.5;
 const RARE_TAGS = /^(arch|obs|obsc|rare|.+:)$/;
 
 /** Archaic, obscure and dialect senses are rare in the texts that learners read. */
-export function isRareSense(sense: SenseRecord): boolean {
-  return sense.tags.some(tag => RARE_TAGS.test(tag));
+export function scoreRarity(sense: SenseRecord): number {
+  return sense.tags.some(tag => RARE_TAGS.test(tag)) ? RARE_WEIGHT : 0;
 }
 
 /** Scores what EDICT itself says about the sense, so it applies to entries without learned weights. */
@@ -39,7 +39,6 @@ function computePriorScore(sense: SenseRecord, index: number, { query, glossWord
   const [previousWord] = query.neighbours.before;
   const conditionalWeights: [condition: boolean, weight: number][] = [
     [hasGlossOverlap(sense.glosses, glossWords), GLOSS_OVERLAP_WEIGHT],
-    [isRareSense(sense), RARE_WEIGHT],
     [sense.tags.includes('uk'), containsKanji(query.lemma) ? 0 : SCRIPT_WEIGHT],
     [sense.pos.includes('ctr') && previousWord?.pos === 'number', COUNTER_WEIGHT],
     [sense.pos[0] === 'ctr' && previousWord?.pos !== 'number', -COUNTER_WEIGHT],
@@ -47,7 +46,9 @@ function computePriorScore(sense: SenseRecord, index: number, { query, glossWord
   ];
   return conditionalWeights.reduce(
     (score, [condition, weight]) => (condition ? score + weight : score),
-    POS_WEIGHT * computePosAgreement(query.pos, sense.pos) + DICTIONARY_ORDER_WEIGHT * Math.log(index + 1),
+    POS_WEIGHT * computePosAgreement(query.pos, sense.pos) +
+      DICTIONARY_ORDER_WEIGHT * Math.log(index + 1) +
+      scoreRarity(sense),
   );
 }
 

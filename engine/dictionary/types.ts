@@ -38,7 +38,7 @@ export interface Neighbours {
 }
 
 /** How a word is written and read in the text, which separates homographs and homophones. */
-export type WordForm = Pick<Token, 'normalizedSurface' | 'lemmaReading'>;
+type WordForm = Pick<Token, 'normalizedSurface' | 'lemmaReading'>;
 
 /** A word to look up, in its context. */
 export interface WordQuery extends WordForm {

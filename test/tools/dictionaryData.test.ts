@@ -64,7 +64,7 @@ describe('predict senses', () => {
 
   test.each([
     ['a word', '本を読んだ', 2, 5, 'to read'],
-    ['a word inside a set phrase', '結果が気になる', 3, 4, 'spirit'],
+    ['a word inside a set phrase', '資料に目を通す', 3, 4, 'eye'],
     ['a set phrase', '結果が気になる', 3, 7, "to weigh on one's mind"],
     ['an auxiliary inside a word', '寿司を食べたい', 5, 7, 'want to ... do something'],
     ['a counter inside a number', '朝7時に起きる', 2, 3, 'hour'],

@@ -4,7 +4,7 @@ import { gunzipSync } from 'node:zlib';
 import { findPosLabel, USAGE_LABELS } from '../../engine/dictionary/tagLabels';
 import { DATA_DIRECTORY } from '../paths';
 
-export interface EdictSense {
+interface EdictSense {
   /** Part-of-speech codes such as `n`, `v5m` and `adj-i`. */
   pos: string[];
   /** Usage, field and dialect codes such as `uk`, `arch` and `food`. */

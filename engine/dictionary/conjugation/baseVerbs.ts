@@ -3,7 +3,6 @@ const A_ROW = 'わかがさたなばまら';
 const I_ROW = 'いきぎしちにびみり';
 const U_ROW = 'うくぐすつぬぶむる';
 const E_ROW = 'えけげせてねべめれ';
-const VOICE_SUFFIX_PATTERN = /(れる|せる|す)$/;
 
 /** Returns an empty string when `stem` does not end in `row`. */
 function toGodanVerb(stem: string, row: string): string {
@@ -11,14 +10,18 @@ function toGodanVerb(stem: string, row: string): string {
   return column < 0 ? '' : stem.slice(0, -1) + U_ROW[column];
 }
 
-/** Returns the verb of which `verb` would be the passive, causative or potential, or an empty string. */
-export function findBaseVerb(verb: string): string {
-  return (
-    toGodanVerb(verb.replace(VOICE_SUFFIX_PATTERN, ''), A_ROW) || toGodanVerb(verb.replace(/る$/, ''), E_ROW)
-  );
+/** 読める → 読む. Returns an empty string when `verb` cannot be a potential form. */
+export function removePotential(verb: string): string {
+  return toGodanVerb(verb.replace(/る$/, ''), E_ROW);
 }
 
-/** Returns the verbs that `stem` may belong to (おき → おく, おきる). */
-export function listVerbsOfStem(stem: string): [godanVerb: string, ichidanVerb: string] {
-  return [toGodanVerb(stem, I_ROW), `${stem}る`];
+/** 読まれる, 読ませる, 読ます → 読む. Returns an empty string for any other form. */
+export function removeVoice(verb: string): string {
+  return toGodanVerb(verb.replace(/(れる|せる|す)$/, ''), A_ROW);
 }
+
+/** Each returns a verb that a continuative stem may belong to: おき → おく, おきる. */
+export const STEM_CONVERTERS: readonly ((stem: string) => string)[] = [
+  stem => toGodanVerb(stem, I_ROW),
+  stem => `${stem}る`,
+];

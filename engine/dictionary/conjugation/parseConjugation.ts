@@ -53,6 +53,9 @@ export function parseConjugation(
   lemma: string,
   wordClasses: readonly WordClass[],
 ): ConjugationStep[] | null {
+  if (surface === lemma) {
+    return [];
+  }
   let analyses: Analysis[] = wordClasses
     .filter(wordClass => lemma.endsWith(WORD_CLASSES[wordClass].ending))
     .map(wordClass => ({ form: lemma, wordClass, steps: [] }));

@@ -1,14 +1,16 @@
 import type { Stem, WordClass } from './wordClasses';
 
+type SuffixesByStem = Partial<Record<Stem, string>>;
+
 /**
  * `suffixes` maps each stem to the dictionary form of what follows it, with variants separated by
  * `|`. `result` is the conjugation class of the extended word.
  */
-export type ConjugationRule = readonly [
+type ConjugationRule = readonly [
   label: string,
   pattern: string,
   explanation: string,
-  suffixes: Partial<Record<Stem, string>>,
+  suffixes: SuffixesByStem,
   result: WordClass,
 ];
 
@@ -20,7 +22,7 @@ function combineSuffixes(heads: string[], tails: string[]): string {
   return heads.flatMap(head => tails.map(tail => head + tail)).join('|');
 }
 
-function defineProhibition(endings: string[]): ConjugationRule[3] {
+function defineProhibition(endings: string[]): SuffixesByStem {
   return {
     beforeT: combineSuffixes(['ては', 'ちゃ'], endings),
     beforeD: combineSuffixes(['では', 'じゃ'], endings),

@@ -15,6 +15,8 @@ interface WordHeaderProps {
 }
 
 const MAX_HEADLINE_LENGTH = 8;
+/** A URL or a hash is one token of any length. */
+const MAX_LINE_COUNT = 3;
 
 function listBadgeLabels({ token, match, isName, conjugation }: WordDetails): string[] {
   const entry = isName ? undefined : match?.entry;
@@ -37,11 +39,16 @@ export function WordHeader({ token, details, onSpeak }: WordHeaderProps): ReactE
         <View aria-live="polite" className="flex-1">
           <Typography
             role="heading"
+            numberOfLines={MAX_LINE_COUNT}
             variant={normalizedSurface.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
           >
             {normalizedSurface}
           </Typography>
-          {reading !== normalizedSurface && <Typography color="muted">{reading}</Typography>}
+          {reading !== normalizedSurface && (
+            <Typography color="muted" numberOfLines={MAX_LINE_COUNT}>
+              {reading}
+            </Typography>
+          )}
         </View>
         <IconButton icon={Volume2} label="Speak" className="h-12 w-12 bg-sunken" onPress={onSpeak} />
       </View>

@@ -2,12 +2,22 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatQuantity } from '../../../engine/dictionary/quantity';
 import type { WordDetails } from '../../../engine/dictionary/types';
+import { containsJapanese } from '../../../engine/text/script';
 import { InlineMessage } from '../../components/InlineMessage';
 import { Typography } from '../../components/Typography';
 import { EntrySummary } from './EntrySummary';
 import { Headword } from './Headword';
 import { SenseList } from './SenseList';
 import { WordProperty, WordSection } from './WordSection';
+
+function explainMissingEntry({ token, isName }: WordDetails): string {
+  if (!containsJapanese(token.surface)) {
+    return 'The dictionary covers Japanese words.';
+  }
+  return isName
+    ? 'This is probably a name.'
+    : 'It may be a name, slang or a typo. Translate may still make sense of the sentence.';
+}
 
 /** What the word means: its entry, or else its number and parts, and the phrases around it. */
 export function WordMeaning({ details }: { details: WordDetails }): ReactElement {
@@ -42,9 +52,7 @@ export function WordMeaning({ details }: { details: WordDetails }): ReactElement
           <View className="gap-0.5">
             <Typography variant="label">No entry found</Typography>
             <Typography variant="detail" color="muted">
-              {isName
-                ? 'This is probably a name.'
-                : 'It may be a name, slang or a typo. Translate may still make sense of the sentence.'}
+              {explainMissingEntry(details)}
             </Typography>
           </View>
         </WordSection>

@@ -3,7 +3,7 @@ import type { WordDetails } from '../../../engine/dictionary/types';
 import type { Token } from '../../../engine/token';
 import { useServices } from '../../services/ServicesContext';
 
-export type WordLookup = { status: 'loading' | 'failed' } | { status: 'ready'; details: WordDetails };
+type WordLookup = { status: 'loading' | 'failed' } | { status: 'ready'; details: WordDetails };
 
 const LOADING: WordLookup = { status: 'loading' };
 

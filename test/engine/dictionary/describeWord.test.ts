@@ -56,6 +56,7 @@ describe('entry choice', () => {
     ['困った^ときに読む', 'time'],
     ['来る^はずだ', 'should'],
     ['私^は学生です', 'topic marker'],
+    ['本^や雑誌を買う', 'such things as'],
   ])('separates kana homophones in %s', async (text, expected) => {
     expect(await findTopGloss(text)).toContain(expected);
   });
@@ -64,13 +65,14 @@ describe('entry choice', () => {
     expect((await describeMarkedWord('宿題を^した')).match.entry.headword).toBe('する');
   });
 
-  test('traces a potential form to its plain verb', async () => {
-    const { match, conjugation } = await describeMarkedWord('漢字が^書けない');
-    expect([match.entry.headword, ...conjugation.map(step => step.label)]).toEqual([
-      '書く',
-      'potential',
-      'negative',
-    ]);
+  test.each([
+    ['漢字が^書けない', ['書く', 'potential', 'negative']],
+    ['一人で^暮らせる', ['暮らす', 'potential']],
+    ['四人まで^泊まれます', ['泊まる', 'potential', 'polite']],
+    ['買い物に^行かされた', ['行く', 'causative', 'passive', 'past']],
+  ])('traces %s to its plain verb', async (text, expected) => {
+    const { match, conjugation } = await describeMarkedWord(text);
+    expect([match.entry.headword, ...conjugation.map(step => step.label)]).toEqual(expected);
   });
 
   test('finds the noun of a suru verb', async () => {
@@ -93,6 +95,8 @@ describe('sense ranking', () => {
     ['寒い^から帰ろう', 'because'],
     ['大阪^から来ました', 'from'],
     ['パン^と牛乳を買う', 'and'],
+    ['駅の^前で待つ', 'in front'],
+    ['大きく^口を開ける', 'mouth'],
     ['雨だ^と思う', 'used for quoting'],
   ])('fits the sentence %s', async (text, expected) => {
     expect(await findTopGloss(text)).toContain(expected);
@@ -154,6 +158,10 @@ describe('words without an entry', () => {
     };
     const { parts } = await dictionary.describeWord([compound], 0);
     expect(parts.map(part => part.entry.headword)).toEqual(['刺身', '定食']);
+  });
+
+  test('does not take a Latin word for a name', async () => {
+    expect((await describeMarkedWord('^scriptを書く')).isName).toBe(false);
   });
 
   test('returns no meaning for an invented word', async () => {

@@ -1,4 +1,6 @@
-export interface TrainingExample<Choice> {
+import { computeProbabilities } from '../../readings/logisticRegression';
+
+interface TrainingExample<Choice> {
   features: readonly string[];
   /** The score of each choice before any learned weight. */
   priorScores: ReadonlyMap<Choice, number>;
@@ -16,7 +18,7 @@ const ITERATION_COUNT = 60;
 const LEARNING_RATE = 0.6;
 const L1_PENALTY = 0.25;
 const L2_PENALTY = 0.04;
-const MIN_WEIGHT = 0.15;
+const MIN_WEIGHT = 0.05;
 
 /**
  * Fits a multinomial logistic regression with AdaGrad. Weights are non-negative and L1-penalized,
@@ -43,12 +45,11 @@ export function fitWeights<Choice>(
 
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     for (const options of optionsByExample) {
-      const odds = options.map(({ priorScore, active }) =>
-        Math.exp(active.reduce((sum, { weight }) => sum + weight, priorScore)),
+      const probabilities = computeProbabilities(
+        options.map(({ priorScore, active }) => active.reduce((sum, { weight }) => sum + weight, priorScore)),
       );
-      const totalOdds = odds.reduce((sum, value) => sum + value, 0);
       options.forEach(({ active, target, importance }, index) => {
-        const gradient = importance * (odds[index] / totalOdds - target);
+        const gradient = importance * (probabilities[index] - target);
         active.forEach(parameter => (parameter.gradient += gradient));
       });
     }

@@ -4,7 +4,7 @@ import type { Occurrence } from './collectOccurrences';
 import { fitWeights } from './fitWeights';
 
 /** An entry whose labelled share is below this was labelled selectively, mostly for its rarer senses. */
-const SELECTIVE_LABEL_SHARE = 0.15;
+const SELECTIVE_LABEL_SHARE = 0.06;
 /** Bounds on the importance of one unlabelled occurrence, and of all of them relative to the labelled ones. */
 const MAX_UNLABELLED_IMPORTANCE = 0.1;
 const MAX_UNLABELLED_RATIO = 1;
