@@ -1,7 +1,10 @@
+import { normalizeText } from '../../engine/text/normalize';
 import { splitSentences } from '../../engine/text/sentences';
 import type { Token } from '../../engine/token';
 import { findLastIndexAtMost } from '../lib/binarySearch';
-import { removeInvisibleCharacters } from './invisibleCharacters';
+import { isBlank, removeInvisibleCharacters } from './invisibleCharacters';
+
+const LINE_BREAK_BETWEEN_LATIN_WORDS = /([A-Za-z,.])[\r\n]+(?=[A-Za-z])/g;
 
 /** An inclusive range of token indexes. */
 export interface TokenRange {
@@ -32,13 +35,19 @@ export function groupIntoSentences(tokens: readonly Token[]): Sentence[] {
       ranges.push(range);
     }
   }
-  return ranges.map(range => ({
-    ...range,
-    text: text.slice(tokens[range.first].start, tokens[range.last].end),
-  }));
+  return ranges
+    .map(range => ({
+      ...range,
+      text: text.slice(tokens[range.first].start, tokens[range.last].end),
+    }))
+    .filter(sentence => !isBlank(sentence.text));
 }
 
-/** System translators and voices misread half-width kana, decomposed dakuten and wrapped lines. */
+/**
+ * System translators and voices misread half-width kana, decomposed dakuten and wrapped lines.
+ * NFKC is unsuitable: it turns ①500円 into 1500円.
+ */
 export function normalizeSentence(text: string): string {
-  return removeInvisibleCharacters(text).normalize('NFKC');
+  const unwrappedText = text.replace(LINE_BREAK_BETWEEN_LATIN_WORDS, '$1 ');
+  return normalizeText(removeInvisibleCharacters(unwrappedText)).text;
 }
