@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_FONT_SCALE } from '../theme/tokens';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { Typography } from './Typography';
+import { useEdgeToEdgeStyle } from './useEdgeToEdgeStyle';
 
 interface TitleBarProps {
   title: string;
@@ -21,8 +22,13 @@ export function TitleBar({
   isTransparent = false,
 }: TitleBarProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
   return (
-    <View className={isTransparent ? 'bg-ground' : 'bg-titleBar'} style={{ paddingTop: insets.top }}>
+    <View
+      className={isTransparent ? 'bg-ground' : 'bg-titleBar'}
+      style={[edgeToEdgeStyle, { paddingTop: insets.top }]}
+      testID="title-bar"
+    >
       <View className="min-h-row flex-row items-center gap-1 px-2.5">
         <IconButton icon={ArrowLeft} label="Back" color="onTitleBar" onPress={onBack} />
         <Typography

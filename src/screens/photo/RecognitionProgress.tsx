@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { ProgressLabel } from '../../components/ProgressLabel';
+import { useEdgeToEdgeStyle } from '../../components/useEdgeToEdgeStyle';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADII } from '../../theme/tokens';
 import { ButtonBar } from './ButtonBar';
@@ -38,6 +39,7 @@ interface RecognitionProgressProps {
 export function RecognitionProgress({ imageUri, onCancel }: RecognitionProgressProps): ReactElement {
   const [size, handleLayout] = useLayoutSize();
   const isMotionReduced = useReducedMotion();
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
   return (
     <>
       <View className="mx-gutter mb-gutter mt-3 flex-1" onLayout={handleLayout}>
@@ -47,7 +49,7 @@ export function RecognitionProgress({ imageUri, onCancel }: RecognitionProgressP
         <CornerBrackets radius={RADII.button} />
         {size !== null && !isMotionReduced && <ScanLine distance={size.height} />}
       </View>
-      <View className="bg-raised">
+      <View className="bg-raised" style={edgeToEdgeStyle}>
         {/* Cancel is on the left, where a double tap on the previous step's main button misses it. */}
         <ButtonBar>
           <Button label="Cancel" variant="secondary" onPress={onCancel} />

@@ -26,7 +26,7 @@ function Introduction(): ReactElement {
         <Typography variant="detail" color="muted">
           Horizontal or vertical text. The photo stays on this device.
         </Typography>
-        <View className="mx-1.5 mt-5 min-h-32 grow items-center justify-center">
+        <View className="mx-1.5 mt-5 min-h-20 grow items-center justify-center">
           <CornerBrackets radius={RADII.button} />
           <Icon icon={ScanText} color="control" size={64} />
         </View>

@@ -11,6 +11,7 @@ import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
+import { useEdgeToEdgeStyle } from '../../components/useEdgeToEdgeStyle';
 import { MAX_FONT_SCALE } from '../../theme/tokens';
 
 /** Excludes the bottom inset. */
@@ -70,8 +71,12 @@ interface ReadingToolbarProps {
 
 export function ReadingToolbar(props: ReadingToolbarProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
   return (
-    <View className="border-t border-hairline bg-raised" style={{ paddingBottom: insets.bottom }}>
+    <View
+      className="border-t border-hairline bg-raised"
+      style={[edgeToEdgeStyle, { paddingBottom: insets.bottom }]}
+    >
       <Column className="flex-row" style={{ height: TOOLBAR_HEIGHT }}>
         <ToolbarButton
           icon={Languages}
