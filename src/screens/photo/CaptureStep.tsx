@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { getVisibleReview } from './capture/captureStore';
 import { CropEditor } from './crop/CropEditor';
 import { ProblemView } from './ProblemView';
 import { RecognitionProgress } from './RecognitionProgress';
@@ -13,7 +14,8 @@ interface CaptureStepProps {
 
 /** The content below the title bar for the current state of `capture`. */
 export function CaptureStep({ capture, onRead }: CaptureStepProps): ReactElement {
-  const { task, review, retakePhoto } = capture;
+  const { task, retakePhoto } = capture;
+  const review = getVisibleReview(capture);
   if (task !== null) {
     return task.failure === null ? (
       <RecognitionProgress imageUri={task.previewUri} onCancel={capture.stepBack} />

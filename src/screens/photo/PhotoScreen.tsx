@@ -8,8 +8,8 @@ import { TitleBar } from '../../components/TitleBar';
 import type { ScreenProps } from '../../navigation/types';
 import { useHardwareBack } from '../../navigation/useHardwareBack';
 import { ThemeProvider } from '../../theme/ThemeProvider';
-import type { CaptureState } from './capture/captureStore';
-import { hasUnselectedEdits, type ReviewMode } from './capture/review';
+import { getVisibleReview } from './capture/captureStore';
+import { hasUnselectedEdits, type Review, type ReviewMode } from './capture/review';
 import { CaptureStep } from './CaptureStep';
 import { DISCARD_MESSAGES } from './messages';
 import { useCapture } from './useCapture';
@@ -20,8 +20,8 @@ const MODE_TITLES: Record<ReviewMode, string> = {
   cropping: 'Crop',
 };
 
-function getTitle({ task, review }: CaptureState): string {
-  if (task !== null || review === null) {
+function getTitle(review: Review | null): string {
+  if (review === null) {
     return 'Photo';
   }
   const hasNothingToCheck = review.mode === 'selecting' && review.photo.blocks.length === 0;
@@ -32,7 +32,8 @@ export function PhotoScreen({ navigation }: ScreenProps<'Photo'>): ReactElement 
   const capture = useCapture();
   const { task, review, dispatch, discardPrompt } = capture;
   const hasPhoto = task !== null || review !== null;
-  const canAdjustPhoto = task === null && review !== null && review.mode !== 'cropping';
+  const visibleReview = getVisibleReview(capture);
+  const canAdjustPhoto = visibleReview !== null && visibleReview.mode !== 'cropping';
 
   useHardwareBack(hasPhoto, capture.stepBack);
   // The iOS back swipe would compete with dragging the photo, and discard it without asking.
@@ -51,7 +52,7 @@ export function PhotoScreen({ navigation }: ScreenProps<'Photo'>): ReactElement 
   const actions = canAdjustPhoto
     ? [
         { label: 'Crop', icon: Crop, onPress: () => dispatch({ type: 'setMode', mode: 'cropping' }) },
-        { label: 'Rotate', icon: RotateCw, onPress: () => capture.rotatePhoto(review.photo) },
+        { label: 'Rotate', icon: RotateCw, onPress: () => capture.rotatePhoto(visibleReview.photo) },
       ]
     : [];
 
@@ -59,7 +60,7 @@ export function PhotoScreen({ navigation }: ScreenProps<'Photo'>): ReactElement 
     <ThemeProvider scheme="dark">
       <Screen>
         <TitleBar
-          title={getTitle(capture)}
+          title={getTitle(visibleReview)}
           actions={actions}
           isTransparent
           onBack={hasPhoto ? capture.stepBack : navigation.goBack}

@@ -3,6 +3,7 @@ import type { ImageRegion } from '../../services/photos';
 import { useServices } from '../../services/ServicesContext';
 import {
   createCaptureStore,
+  getVisibleReview,
   type CaptureState,
   type CaptureStore,
   type RecognitionTask,
@@ -65,7 +66,7 @@ export function useCapture(): Capture {
   }
 
   function stepBack(): void {
-    if (state.task === null && state.review?.mode === 'selecting') {
+    if (getVisibleReview(state)?.mode === 'selecting') {
       confirmDiscard('leave', store.stepBack);
     } else {
       store.stepBack();

@@ -21,6 +21,15 @@ test('a denied camera offers the system settings', async () => {
   expect(system.openAppSettings).toHaveBeenCalledTimes(1);
 });
 
+test('a failed Retake keeps the current photo', async () => {
+  const { photos } = await renderReview();
+  jest.spyOn(photos, 'takePhoto').mockRejectedValue(new ServiceError('cameraDenied', 'Permission denied'));
+  await pressButton('Retake');
+  expect(queryHeading('Camera permission is off')).toBeOnTheScreen();
+  await pressButton('Back');
+  expect(queryHeading('Check the text')).toBeOnTheScreen();
+});
+
 test('a device without a camera suggests the library', async () => {
   const { photos } = await renderPhotoScreen();
   jest.spyOn(photos, 'takePhoto').mockRejectedValue(new ServiceError('cameraUnavailable', 'No camera'));

@@ -19,7 +19,7 @@ export interface CaptureState {
   source: PhotoSource;
   pickerFailure: PickerFailure | null;
   task: RecognitionTask | null;
-  /** Kept until `task` succeeds, so that cancelling it loses nothing. */
+  /** Kept until `task` succeeds, so that a cancelled task or a failed picker loses nothing. */
   review: Review | null;
 }
 
@@ -30,7 +30,7 @@ export interface CaptureStore {
   /** Starts a task, superseding the current one. `previewUri` is shown until its input is ready. */
   startRecognition(request: RecognitionRequest, previewUri: string): Promise<void>;
   dispatch(action: ReviewAction): void;
-  /** Leaves the innermost of: the task, the crop or edit mode, the review. */
+  /** Leaves the innermost of: the task, the picker failure, the crop or edit mode, the review. */
   stepBack(): void;
   /** Abandons all pending work and deletes every temporary image. */
   reset(): void;
@@ -51,6 +51,11 @@ function classifyPickerError(error: unknown, source: PhotoSource): PickerFailure
     return 'cameraDenied';
   }
   return hasErrorCode(error, 'cameraUnavailable') ? 'cameraUnavailable' : 'cameraFailed';
+}
+
+/** Returns `review` unless a task or a picker failure is displayed instead of it. */
+export function getVisibleReview({ task, pickerFailure, review }: CaptureState): Review | null {
+  return task === null && pickerFailure === null ? review : null;
 }
 
 function listReferencedUris({ task, review }: CaptureState): string[] {
@@ -120,7 +125,7 @@ export function createCaptureStore(services: CaptureServices): CaptureStore {
     try {
       uri = await (source === 'camera' ? services.photos.takePhoto() : services.photos.pickFromLibrary());
     } catch (error) {
-      finishOperation(operation, { ...INITIAL_STATE, pickerFailure: classifyPickerError(error, source) });
+      finishOperation(operation, { task: null, pickerFailure: classifyPickerError(error, source) });
       return;
     }
     if (uri === null) {
@@ -144,6 +149,8 @@ export function createCaptureStore(services: CaptureServices): CaptureStore {
     activeOperation = null;
     if (state.task !== null) {
       updateState({ task: null });
+    } else if (state.pickerFailure !== null) {
+      updateState({ pickerFailure: null });
     } else if (state.review?.mode === 'selecting') {
       updateState({ review: null });
     } else {
