@@ -44,13 +44,14 @@ export function useSpeechQueue(): SpeechQueue {
         }
       }
     } catch (error) {
+      if (activeQueue.current !== queue) {
+        return;
+      }
       showToast({
         message: hasErrorCode(error, 'noVoice') ? NO_VOICE_MESSAGE : "Couldn't play the voice. Try again.",
       });
     }
-    if (activeQueue.current === queue) {
-      stopSpeaking();
-    }
+    stopSpeaking();
   }
 
   useFocusEffect(

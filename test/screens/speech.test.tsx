@@ -44,6 +44,17 @@ test('an engine failure is reported and ends the speaking state', async () => {
   expect(screen.getByRole('button', { name: 'Speak' })).toBeOnTheScreen();
 });
 
+test('a failure after Stop is not reported', async () => {
+  let rejectUtterance;
+  await startSpeaking({
+    ...createSpeakerStandIn(),
+    speak: () => new Promise((_resolve, reject) => (rejectUtterance = reject)),
+  });
+  await pressButton('Stop');
+  await act(async () => rejectUtterance(new Error('engine failure')));
+  expect(screen.queryByText(/Couldn't play the voice/)).toBeNull();
+});
+
 test('the rate setting reaches the voice', async () => {
   const { speaker } = await renderApp();
   await pressButton('Settings');
