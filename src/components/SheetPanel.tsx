@@ -98,6 +98,8 @@ export function SheetPanel({
       style={[StyleSheet.absoluteFill, isOpen ? styles.open : styles.closing]}
       // A flattened view would not receive the escape gesture.
       collapsable={false}
+      // Hides a sheet underneath from VoiceOver.
+      accessibilityViewIsModal={isOpen}
       onAccessibilityEscape={onClose}
     >
       {hasScrim && (

@@ -8,6 +8,7 @@ import {
   pasteText,
   pressButton,
   readPassage,
+  setSwitches,
 } from './support/app';
 import { measureRows, readRuby, tapWord } from './support/ruby';
 
@@ -110,6 +111,45 @@ test('selecting a word moves no text', async () => {
   await tapWord(page, '新');
   await page.getByTestId('selection-highlight').waitFor();
   expect(await measureRows(page)).toEqual(rowsBeforeTap);
+});
+
+describe('the selection is cleared', () => {
+  async function selectWord() {
+    const page = await openPassage('本を読む');
+    await tapWord(page, '本');
+    await page.getByTestId('selection-highlight').waitFor();
+    return page;
+  }
+
+  test('by a tap below the passage', async () => {
+    const page = await selectWord();
+    await page.getByTestId('passage').click({ position: { x: 200, y: 160 } });
+    expect(await page.getByTestId('selection-highlight').count()).toBe(0);
+  });
+
+  test('by opening the reading settings', async () => {
+    const page = await selectWord();
+    await pressButton(page, 'Reading settings');
+    expect(await page.getByTestId('selection-highlight').count()).toBe(0);
+  });
+});
+
+test('a reading picked while storage was full is saved by Favorite', async () => {
+  const text = '別れは辛かった';
+  const page = await openPassage(text, { switches: { shouldFailStorage: true } });
+  await tapWord(page, '辛');
+  await page.getByRole('radio', { name: 'からかった', checked: false }).click();
+  await pressButton(page, 'Close');
+  await setSwitches(page, { shouldFailStorage: false });
+  await pressButton(page, 'Favorite');
+  await page.reload();
+  await readPassage(page, text);
+  expect(await readRuby(page)).toContainEqual(['辛', 'から']);
+});
+
+test('right-to-left text does not overlap the next word', async () => {
+  const [{ bases }] = await measureRows(await openPassage('مرحبا 山'));
+  expect(bases[0].right).toBeLessThanOrEqual(bases[1].left);
 });
 
 test('changing the font size keeps the first visible line', async () => {

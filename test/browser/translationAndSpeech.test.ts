@@ -1,4 +1,4 @@
-import { findText, getButton, openPassage, pressButton } from './support/app';
+import { findText, getButton, openPassage, pressButton, setSwitches } from './support/app';
 import { installRecordingVoice } from './support/voice';
 
 const LONG_PASSAGE = '新しい本を読みます。\n'.repeat(200);
@@ -34,6 +34,42 @@ test('Translate brings the panel into view below a long passage', async () => {
   const page = await openPassage(LONG_PASSAGE, { switches: { packStatus: 'ready' } });
   await pressButton(page, 'Translate');
   expect(await waitUntilInView(page, page.getByText('[en]').nth(2))).toBe(true);
+});
+
+describe('when the translation arrives later', () => {
+  async function openPendingTranslation() {
+    const page = await openPassage(LONG_PASSAGE, { switches: { packStatus: 'downloading' } });
+    await pressButton(page, 'Translate');
+    await waitUntilInView(page, page.getByText('Downloading the language pack'));
+    return page;
+  }
+
+  test('the list follows the growing panel', async () => {
+    const page = await openPendingTranslation();
+    await setSwitches(page, { packStatus: 'ready' });
+    expect(await waitUntilInView(page, page.getByText('[en]').nth(5))).toBe(true);
+  });
+
+  test('the list does not scroll if the user has scrolled back to the passage', async () => {
+    const page = await openPendingTranslation();
+    const passage = page.getByTestId('passage');
+    await passage.evaluate(list => list.scrollTo({ y: 0, animated: false }));
+    await setSwitches(page, { packStatus: 'ready' });
+    const firstTranslation = await page.getByText('[en]').first().elementHandle();
+    await firstTranslation.waitForElementState('stable');
+    expect(await passage.evaluate(list => list.scrollTop)).toBe(0);
+  });
+});
+
+test('changing the font size keeps the scroll position within the translation', async () => {
+  const page = await openPassage(LONG_PASSAGE, { switches: { packStatus: 'ready' } });
+  await pressButton(page, 'Translate');
+  await waitUntilInView(page, page.getByText('[en]').nth(5));
+  const anchorTranslation = page.getByText('[en]').nth(20);
+  await anchorTranslation.scrollIntoViewIfNeeded();
+  await pressButton(page, 'Reading settings');
+  await page.getByRole('radio', { name: 'Large' }).click();
+  expect(await waitUntilInView(page, anchorTranslation)).toBe(true);
 });
 
 test('Acceptance check 7: Speech', async () => {

@@ -120,6 +120,7 @@ export function RubyRow({ row, fontSize, selectedIndex, spokenRange }: RubyRowPr
 
 const styles = StyleSheet.create({
   row: { pointerEvents: 'none' },
-  run: { position: 'absolute', fontFamily: FONTS.regular, includeFontPadding: false },
+  // Without `textAlign`, a right-to-left run aligns to the far edge of its frame and overlaps the next.
+  run: { position: 'absolute', fontFamily: FONTS.regular, includeFontPadding: false, textAlign: 'left' },
   highlight: { position: 'absolute', borderRadius: RADII.tag },
 });

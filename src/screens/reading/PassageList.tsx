@@ -1,5 +1,12 @@
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View, type LayoutChangeEvent, type ListRenderItemInfo } from 'react-native';
+import {
+  FlatList,
+  Pressable,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ListRenderItemInfo,
+} from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Token } from '../../../engine/token';
 import type { Row } from '../../components/ruby/breakIntoRows';
@@ -62,10 +69,13 @@ export function PassageList({
     selectedRange ?? spokenRange,
   );
 
-  /** Follows the panel while it grows from a prompt into a translation, until it fills the viewport. */
+  /** Reveals the panel when it opens, and follows its growth unless the user has returned to the passage. */
   function revealPanel({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height > panelHeight.current && panelHeight.current < listHeight) {
-      const panelTop = getRowTop(rows.length, rowHeight) + VERTICAL_PADDING;
+    const panelTop = getRowTop(rows.length, rowHeight) + VERTICAL_PADDING;
+    const wasClosed = panelHeight.current === 0;
+    const shouldFollow =
+      panelHeight.current < listHeight && selectedIndex === null && !scroll.isBelowViewport(panelTop);
+    if (layout.height > panelHeight.current && (wasClosed || shouldFollow)) {
       scroll.revealRegion(
         panelTop - rowHeight - VERTICAL_PADDING,
         panelTop + layout.height + VERTICAL_PADDING,
@@ -98,15 +108,18 @@ export function PassageList({
       initialNumToRender={Math.ceil(frame.height / rowHeight)}
       windowSize={WINDOW_SIZE}
       contentContainerStyle={{
+        flexGrow: 1,
         paddingTop: VERTICAL_PADDING,
         paddingBottom: VERTICAL_PADDING + coveredHeight,
       }}
       ListFooterComponent={
-        <View style={{ paddingTop: VERTICAL_PADDING }}>
+        <>
           <View onLayout={revealPanel}>{panel}</View>
           {footnote}
-        </View>
+          <Pressable accessible={false} tabIndex={-1} className="grow" onPress={() => onSelect(null)} />
+        </>
       }
+      ListFooterComponentStyle={styles.footer}
       onContentSizeChange={scroll.handleContentSizeChange}
       onLayout={event => setListHeight(event.nativeEvent.layout.height)}
       onScroll={scroll.handleScroll}
@@ -114,3 +127,5 @@ export function PassageList({
     />
   );
 }
+
+const styles = StyleSheet.create({ footer: { flexGrow: 1, paddingTop: VERTICAL_PADDING } });

@@ -19,7 +19,13 @@ import { PassageList } from './PassageList';
 import { ReadingToolbar, TOOLBAR_HEIGHT } from './ReadingToolbar';
 import { usePickedReadings } from './usePickedReadings';
 
-interface PassageReaderProps {
+export interface WordSelection {
+  /** The index of the token in the Word sheet, or null while the sheet is closed. */
+  selectedIndex: number | null;
+  onSelect(tokenIndex: number | null): void;
+}
+
+interface PassageReaderProps extends WordSelection {
   analyzedTokens: Token[];
   /** Undefined if the passage could not be saved. */
   initialPassageId: string | undefined;
@@ -33,6 +39,8 @@ export function PassageReader({
   initialPassageId,
   source,
   hasJapanese,
+  selectedIndex,
+  onSelect,
 }: PassageReaderProps): ReactElement {
   const { clipboard } = useServices();
   const { targetLang } = useSettings();
@@ -44,12 +52,11 @@ export function PassageReader({
   const wordSpeech = useSpeechQueue();
 
   const [passageId, setPassageId] = useState(initialPassageId);
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
   const [isTranslationRequested, setIsTranslationRequested] = useState(false);
 
   const passage = usePassage(passageId);
-  const { tokens, pickReading } = usePickedReadings(analyzedTokens, passage);
+  const { tokens, picks, pickReading } = usePickedReadings(analyzedTokens, passage);
   const sentences = useMemo(() => groupIntoSentences(analyzedTokens), [analyzedTokens]);
   const isUnsupported =
     pack.status === 'unsupported' && getStoredTranslation(passage, sentences, targetLang) === null;
@@ -78,6 +85,9 @@ export function PassageReader({
       const { id, isFavorite } = passage ?? store.recordPassage(joinSurfaces(tokens), source);
       setPassageId(id);
       store.setFavorite(id, !isFavorite);
+      if (passage === undefined && picks.length > 0) {
+        store.setPickedReadings(id, picks);
+      }
     });
   }
 
@@ -107,7 +117,7 @@ export function PassageReader({
             </Column>
           )
         }
-        onSelect={setSelectedIndex}
+        onSelect={onSelect}
       />
       <ReadingToolbar
         canTranslate={canTranslate}
@@ -122,7 +132,7 @@ export function PassageReader({
       <WordSheet
         tokens={tokens}
         selectedIndex={selectedIndex}
-        onClose={() => setSelectedIndex(null)}
+        onClose={() => onSelect(null)}
         onHeightChange={setSheetHeight}
         onPickReading={pickReading}
         onSpeak={speakWord}

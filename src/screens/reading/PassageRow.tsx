@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type GestureResponderEvent, type HostInstance } from 'react-native';
+import { isWord } from '../../../engine/dictionary/neighbours';
 import type { Token } from '../../../engine/token';
 import { useBlockSecondTap } from '../../components/DoubleTapGuard';
 import { RubyRow, type RubyRowProps } from '../../components/ruby/RubyRow';
 import type { Sentence } from '../../passage/sentences';
-import { findWordAt, isWord } from './rowQueries';
+import { findWordAt } from './rowQueries';
 
 /** Bounds the actions menu of a sentence without punctuation. */
 const MAX_ACTION_COUNT = 30;

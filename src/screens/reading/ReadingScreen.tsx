@@ -16,7 +16,7 @@ import type { RouteParams, ScreenProps } from '../../navigation/types';
 import { useHardwareBack } from '../../navigation/useHardwareBack';
 import { formatCount, MAX_PASSAGE_LENGTH } from '../../passage/passageLimit';
 import { ReadingSettingsSheet } from '../settings/ReadingSettingsSheet';
-import { PassageReader } from './PassageReader';
+import { PassageReader, type WordSelection } from './PassageReader';
 import { usePassageAnalysis } from './usePassageAnalysis';
 
 const TRUNCATION_NOTICE = `Text was cut to ${formatCount(MAX_PASSAGE_LENGTH)} characters`;
@@ -35,7 +35,12 @@ function Notice({ message }: { message: string }): ReactElement {
   );
 }
 
-function ReadingContent({ text, source, wasTruncated }: RouteParams['Reading']): ReactElement {
+function ReadingContent({
+  text,
+  source,
+  wasTruncated,
+  ...selection
+}: RouteParams['Reading'] & WordSelection): ReactElement {
   const analysis = usePassageAnalysis(text, source);
   const hasJapanese = containsJapanese(text);
   switch (analysis.status) {
@@ -61,6 +66,7 @@ function ReadingContent({ text, source, wasTruncated }: RouteParams['Reading']):
             initialPassageId={analysis.passageId}
             source={source}
             hasJapanese={hasJapanese}
+            {...selection}
           />
         </>
       );
@@ -69,17 +75,23 @@ function ReadingContent({ text, source, wasTruncated }: RouteParams['Reading']):
 
 export function ReadingScreen({ navigation, route }: ScreenProps<'Reading'>): ReactElement {
   const [isSettingsOpen, setIsSettingsOpen] = useState(false);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [previousRoute] = useState(() => navigation.getState().routes.at(-2));
   const backLinkLabel = previousRoute && BACK_LINK_LABELS[previousRoute.name];
   const returnHome = (): void => navigation.popTo('Home');
   useHardwareBack(true, returnHome);
+
+  function openSettings(): void {
+    setSelectedIndex(null);
+    setIsSettingsOpen(true);
+  }
 
   return (
     <Screen>
       <TitleBar
         title="Reading"
         onBack={returnHome}
-        actions={[{ icon: ALargeSmall, label: 'Reading settings', onPress: () => setIsSettingsOpen(true) }]}
+        actions={[{ icon: ALargeSmall, label: 'Reading settings', onPress: openSettings }]}
       />
       {backLinkLabel !== undefined && (
         <View className="border-b border-hairline">
@@ -88,7 +100,12 @@ export function ReadingScreen({ navigation, route }: ScreenProps<'Reading'>): Re
           </Column>
         </View>
       )}
-      <ReadingContent key={route.params.text} {...route.params} />
+      <ReadingContent
+        key={route.params.text}
+        {...route.params}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
+      />
       <ReadingSettingsSheet isOpen={isSettingsOpen} onClose={() => setIsSettingsOpen(false)} />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { isWord } from '../../../engine/dictionary/neighbours';
 import type { Token } from '../../../engine/token';
 import type { Row } from '../../components/ruby/breakIntoRows';
 import { findLastIndexAtMost } from '../../lib/binarySearch';
@@ -5,10 +6,6 @@ import type { TokenRange } from '../../passage/sentences';
 
 /** In em. Extends a word's touch target over adjacent punctuation and padding. */
 const HIT_SLOP = 0.6;
-
-export function isWord(token: Token): boolean {
-  return token.pos !== 'symbol' && token.pos !== 'whitespace';
-}
 
 export function getRowRange(row: Row): TokenRange {
   return { first: row[0].segment.tokenIndex, last: row[row.length - 1].segment.tokenIndex };

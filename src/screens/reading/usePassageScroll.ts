@@ -7,9 +7,12 @@ import { findRowIndex, getRowRange } from './rowQueries';
 
 export const VERTICAL_PADDING = 16;
 
-interface PassageGeometry {
+interface RowLayout {
   rows: Row[];
   rowHeight: number;
+}
+
+interface PassageGeometry extends RowLayout {
   /** The list's height less the part that a sheet covers. */
   visibleHeight: number;
 }
@@ -20,10 +23,27 @@ interface PassageScroll {
   handleContentSizeChange(): void;
   /** Scrolls the least distance that shows the content from `top` to `bottom`, preferring `top`. */
   revealRegion(top: number, bottom: number): void;
+  /** During a scroll by `revealRegion`, this refers to the viewport at its destination. */
+  isBelowViewport(contentOffset: number): boolean;
 }
 
 export function getRowTop(rowIndex: number, rowHeight: number): number {
   return VERTICAL_PADDING + rowIndex * rowHeight;
+}
+
+/** Returns the scroll offset in the `next` layout of the content at `offset` in the `previous` one. */
+function getReflowedOffset(offset: number, previous: RowLayout, next: RowLayout): number {
+  const rowPosition = (offset - VERTICAL_PADDING) / previous.rowHeight;
+  const anchorRowIndex = Math.round(rowPosition);
+  if (anchorRowIndex <= 0) {
+    return offset;
+  }
+  if (anchorRowIndex >= previous.rows.length) {
+    const offsetInPanel = offset - getRowTop(previous.rows.length, previous.rowHeight);
+    return getRowTop(next.rows.length, next.rowHeight) + offsetInPanel;
+  }
+  const rowIndex = findRowIndex(next.rows, getRowRange(previous.rows[anchorRowIndex]).first);
+  return getRowTop(rowIndex + rowPosition - anchorRowIndex, next.rowHeight);
 }
 
 /** Keeps `focusedRange` in view, and the first visible token in place when the rows reflow. */
@@ -34,6 +54,8 @@ export function usePassageScroll(
   const listRef = useRef<FlatList<Row>>(null);
   const isMotionReduced = useReducedMotion();
   const scrollOffset = useRef(0);
+  // The destination of the latest `revealRegion` call. An upward scroll resets it.
+  const revealOffset = useRef(0);
   const previousLayout = useRef({ rows, rowHeight });
   // The native scroll view clamps offsets until it has received the new content size.
   const pendingOffset = useRef<number | null>(null);
@@ -42,8 +64,13 @@ export function usePassageScroll(
     const offset = Math.max(0, Math.min(top, Math.max(scrollOffset.current, bottom - visibleHeight)));
     const distance = Math.abs(offset - scrollOffset.current);
     if (distance > 0) {
+      revealOffset.current = offset;
       listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced && distance < 2 * visibleHeight });
     }
+  }
+
+  function isBelowViewport(contentOffset: number): boolean {
+    return contentOffset > Math.max(scrollOffset.current, revealOffset.current) + visibleHeight;
   }
 
   const revealTokens = useEffectEvent((first: number, last: number) => {
@@ -63,13 +90,9 @@ export function usePassageScroll(
   useLayoutEffect(() => {
     const previous = previousLayout.current;
     previousLayout.current = { rows, rowHeight };
-    const rowPosition = (scrollOffset.current - VERTICAL_PADDING) / previous.rowHeight;
-    const anchorRowIndex = Math.round(rowPosition);
-    const anchorRow = previous.rows[anchorRowIndex];
     const hasReflowed = previous.rows.length !== rows.length || previous.rowHeight !== rowHeight;
-    if (hasReflowed && anchorRowIndex > 0 && anchorRow && rows.length > 0) {
-      const rowIndex = findRowIndex(rows, getRowRange(anchorRow).first);
-      pendingOffset.current = getRowTop(rowIndex + rowPosition - anchorRowIndex, rowHeight);
+    if (hasReflowed && rows.length > 0) {
+      pendingOffset.current = getReflowedOffset(scrollOffset.current, previous, { rows, rowHeight });
       listRef.current?.scrollToOffset({ offset: pendingOffset.current, animated: false });
     }
   }, [rows, rowHeight]);
@@ -82,8 +105,12 @@ export function usePassageScroll(
   }
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    scrollOffset.current = event.nativeEvent.contentOffset.y;
+    const offset = event.nativeEvent.contentOffset.y;
+    if (offset < scrollOffset.current) {
+      revealOffset.current = 0;
+    }
+    scrollOffset.current = offset;
   }
 
-  return { listRef, handleScroll, handleContentSizeChange, revealRegion };
+  return { listRef, handleScroll, handleContentSizeChange, revealRegion, isBelowViewport };
 }

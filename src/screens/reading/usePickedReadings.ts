@@ -7,6 +7,7 @@ import type { Passage } from '../../store/types';
 interface PickedReadings {
   /** The analyzed tokens with the learner's readings applied. */
   tokens: readonly Token[];
+  picks: Passage['pickedReadings'];
   pickReading(token: Token, reading: string): void;
 }
 
@@ -27,5 +28,5 @@ export function usePickedReadings(analyzedTokens: Token[], passage: Passage | un
     }
   }
 
-  return { tokens, pickReading };
+  return { tokens, picks, pickReading };
 }
