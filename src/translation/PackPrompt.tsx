@@ -29,7 +29,7 @@ export function PackPrompt(): ReactElement {
           <View className="gap-1">
             <Typography variant="label">Get Japanese to {languageName}</Typography>
             <Typography variant="detail" color="muted">
-              Download it once and translation works offline. Your text stays on this phone.
+              Download it once and translation works offline. Your text stays on this device.
             </Typography>
           </View>
           {errorMessage !== undefined && <InlineMessage message={errorMessage} isError />}

@@ -5,7 +5,7 @@ import { useTranslationPack } from './TranslationPackProvider';
 
 const NO_LANGUAGES_MESSAGES = {
   ios: 'Translation needs iOS 18 or later.',
-  android: "This phone doesn't offer translation.",
+  android: "This device doesn't offer translation.",
 };
 
 /** Explains why translation is disabled. */
@@ -14,7 +14,7 @@ export function UnsupportedMessage({ className }: { className?: string }): React
   const { languages, languageName } = useTranslationPack();
   const message =
     languages.length > 0
-      ? `This phone can't translate Japanese to ${languageName}. Choose another language in Settings.`
+      ? `This device can't translate Japanese to ${languageName}. Choose another language in Settings.`
       : NO_LANGUAGES_MESSAGES[system.platform];
   return <InlineMessage message={message} className={className} />;
 }
