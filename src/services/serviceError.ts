@@ -1,6 +1,5 @@
 /** Failures for which a screen has a specific message. Any other rejection gets a generic one. */
-export type ServiceErrorCode =
-  'offline' | 'noVoice' | 'cameraDenied' | 'cameraUnavailable' | 'unreadableImage';
+type ServiceErrorCode = 'offline' | 'noVoice' | 'cameraDenied' | 'cameraUnavailable' | 'unreadableImage';
 
 export class ServiceError extends Error {
   readonly code: ServiceErrorCode;

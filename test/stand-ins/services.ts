@@ -8,7 +8,7 @@ import { createSpeakerStandIn } from './speaker';
 import { createMemoryStorage } from './storage';
 import { createTranslatorStandIn } from './translator';
 
-export function createClipboardStandIn(initialText = ''): Clipboard {
+function createClipboardStandIn(initialText = ''): Clipboard {
   let text = initialText;
   return {
     readText: async () => text,

@@ -1,7 +1,7 @@
 import { ServiceError } from '../../src/services/serviceError';
 import type { Speaker } from '../../src/services/speaker';
 
-export interface SpeakerStandIn extends Speaker {
+interface SpeakerStandIn extends Speaker {
   readonly utterances: { text: string; rate: number }[];
   isSpeaking(): boolean;
   /** Ends the current utterance as if it had played to the end. */

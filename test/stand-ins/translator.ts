@@ -1,7 +1,7 @@
 import { ServiceError } from '../../src/services/serviceError';
 import type { PackStatus, Translator } from '../../src/services/translator';
 
-export interface TranslatorState {
+interface TranslatorState {
   packStatus: PackStatus;
   isOffline?: boolean;
   shouldFailTranslation?: boolean;

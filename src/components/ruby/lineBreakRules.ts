@@ -1,3 +1,4 @@
+import { splitSequence } from '../../../engine/layout/chains';
 import type { Segment } from './segments';
 
 const PROHIBITED_AT_LINE_START =
@@ -29,13 +30,5 @@ export function groupIntoClusters(
   segments: Segment[],
   canBreakBetween: (previous: Segment, next: Segment) => boolean,
 ): Segment[][] {
-  const clusters: Segment[][] = [];
-  segments.forEach((segment, index) => {
-    if (index === 0 || canBreakBetween(segments[index - 1], segment)) {
-      clusters.push([segment]);
-    } else {
-      clusters[clusters.length - 1].push(segment);
-    }
-  });
-  return clusters;
+  return splitSequence(segments, (previous, next) => !canBreakBetween(previous, next));
 }

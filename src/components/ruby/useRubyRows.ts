@@ -5,7 +5,7 @@ import { useSettings } from '../../store/hooks';
 import { MAX_FONT_SCALE, ROW_HEIGHT_SCALE } from '../../theme/tokens';
 import { breakIntoRows, type Row } from './breakIntoRows';
 
-export interface RubyRows {
+interface RubyRows {
   rows: Row[];
   /** Includes the system font scale. */
   fontSize: number;
