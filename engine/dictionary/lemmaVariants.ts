@@ -17,7 +17,7 @@ export interface LemmaVariant {
 
 /** Conjugated forms that learners know as words in their own right. */
 const FIXED_FORMS =
-  /^(ください|下さい|いらっしゃい(ませ)?|いけ(ない|ません)|す[みい]ません|でしょう?|だろう?|なら)$/;
+  /^(ください|下さい|いらっしゃい(ませ)?|いけ(ない|ません)|す[みい]ません|すまない|むこう|でしょう?|だろう?|なら)$/;
 
 /** Affixes that the analyzer may keep on a lemma: する, an honorific, lengthening in speech, a particle. */
 const AFFIX_PENALTIES: readonly (readonly [pattern: RegExp, penalty: number])[] = [
@@ -31,7 +31,7 @@ const HUMBLE_VERB_PATTERN = /^お(.+)する$/;
 const HUMBLE_VERB_PENALTY = 3;
 const DERIVED_VERB_PENALTY = 1.5;
 const LAST_RESORT_PENALTY = 9;
-const FIXED_FORM_PENALTY = -6;
+const FIXED_FORM_PENALTY = -12;
 const NOMINAL_STEM_PENALTY = -5;
 const ADVERBIAL_FORM_PENALTY = -1;
 const SURFACE_PENALTY = 5;
@@ -41,7 +41,9 @@ function isNominalStem({ lemma, normalizedSurface, pos, neighbours: { before, af
   const isStem = STEM_CONVERTERS.some(toVerb => toVerb(normalizedSurface) === lemma);
   const hasArgument = before.length > 0 && (isCaseParticle(before[0]) || before[0].pos === 'verb');
   const precedesNoun =
-    after.length === 0 || /^(noun|number)$/.test(after[0].pos) || /^[のをがは¥(]$/.test(after[0].lemma);
+    after.length === 0 ||
+    /^(noun|number)$/.test(after[0].pos) ||
+    /^([のをがはだ¥(]|です)$/.test(after[0].lemma);
   return pos === 'verb' && isStem && normalizedSurface.length > 1 && !hasArgument && precedesNoun;
 }
 
@@ -65,7 +67,17 @@ function createSurfaceVariant(query: WordQuery): LemmaVariant {
   if (isAdverbialForm(query)) {
     return { ...variant, pos: 'adverb', penalty: ADVERBIAL_FORM_PENALTY };
   }
-  return { ...variant, pos, penalty: FIXED_FORMS.test(surface) ? FIXED_FORM_PENALTY : SURFACE_PENALTY };
+  // After 〜ては or 〜なければ, ならない expresses a prohibition or an obligation.
+  const [previousWord] = query.neighbours.before;
+  const isModal =
+    surface === 'ならない' &&
+    (previousWord?.pos === 'verb' ||
+      (previousWord?.lemma === 'は' && query.neighbours.before[1]?.pos === 'verb'));
+  return {
+    ...variant,
+    pos,
+    penalty: isModal || FIXED_FORMS.test(surface) ? FIXED_FORM_PENALTY : SURFACE_PENALTY,
+  };
 }
 
 function listVerbVariants({

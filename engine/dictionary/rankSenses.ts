@@ -37,11 +37,12 @@ export function scoreRarity(sense: SenseRecord): number {
 /** Scores what EDICT itself says about the sense, so it applies to entries without learned weights. */
 function computePriorScore(sense: SenseRecord, index: number, { query, glossWords }: RankingContext): number {
   const [previousWord] = query.neighbours.before;
+  const followsNumber = previousWord?.pos === 'number' || previousWord?.lemma === '何';
   const conditionalWeights: [condition: boolean, weight: number][] = [
     [hasGlossOverlap(sense.glosses, glossWords), GLOSS_OVERLAP_WEIGHT],
     [sense.tags.includes('uk'), containsKanji(query.lemma) ? 0 : SCRIPT_WEIGHT],
-    [sense.pos.includes('ctr') && previousWord?.pos === 'number', COUNTER_WEIGHT],
-    [sense.pos[0] === 'ctr' && previousWord?.pos !== 'number', -COUNTER_WEIGHT],
+    [sense.pos.includes('ctr') && followsNumber, COUNTER_WEIGHT],
+    [sense.pos[0] === 'ctr' && !followsNumber, -COUNTER_WEIGHT],
     [sense.pos.includes('vt') && previousWord?.lemma === 'を', TRANSITIVITY_WEIGHT],
   ];
   return conditionalWeights.reduce(

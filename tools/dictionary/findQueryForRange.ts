@@ -79,8 +79,8 @@ export async function findQueryForRange(
     );
     const details = await dictionary.describeWord(tokens, index);
     const { token, match, parts, phrases } = details;
-    const lastTokenEnd = tokens.find(other => other.end >= end)?.end;
-    const phrase = phrases.find(other => other.start === start && other.end === lastTokenEnd);
+    const lastTokenEnd = tokens.find(other => other.end >= end)?.end ?? end;
+    const phrase = phrases.find(other => other.start === start && other.end <= lastTokenEnd);
     if (phrase && (start < token.start || token.end < end)) {
       return phrase.query;
     }

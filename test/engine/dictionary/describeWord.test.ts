@@ -57,6 +57,7 @@ describe('entry choice', () => {
     ['来る^はずだ', 'should'],
     ['私^は学生です', 'topic marker'],
     ['本^や雑誌を買う', 'such things as'],
+    ['ここで泳いでは^ならない', 'must not'],
   ])('separates kana homophones in %s', async (text, expected) => {
     expect(await findTopGloss(text)).toContain(expected);
   });
