@@ -1,10 +1,10 @@
 import { TEXT_RELEASED_EVENT } from '../common/textNodeEvents';
 
 /**
- * What an emptied node reads as: invisible, and whitespace to `trim()`. Returning its text instead would
+ * What an emptied node reads as: invisible, but not blank to `trim()`. Returning its text instead would
  * make a script that visits every text node read that text twice, here and in the wrapper.
  */
-const PLACEHOLDER = '\ufeff';
+const PLACEHOLDER = '\u2060';
 const ACCESSOR_NAMES = ['data', 'nodeValue', 'textContent'] as const;
 const METHOD_NAMES = ['appendData', 'insertData'] as const;
 

@@ -31,7 +31,9 @@ async function waitForAnnotationPass(page) {
 test.each([
   ['textNode.data = "水を飲む"', '[水|みず]を[飲|の]む'],
   ['textNode.data = ""', ''],
-  ['textNode.data = "\\ufeff猫"', '\ufeff[猫|ねこ]'],
+  ['textNode.data = "\\u2060猫"', '\u2060[猫|ねこ]'],
+  ['textNode.data = textNode.data.trim() + "猫"', '[本|ほん]を[読|よ]む[猫|ねこ]'],
+  ['if (textNode.data.trim() === "") textNode.remove()', '[本|ほん]を[読|よ]む'],
   ['if (textNode.data !== "") textNode.data = ""', ''],
   ['textNode.appendData("猫")', '[本|ほん]を[読|よ]む[猫|ねこ]'],
   ['textNode.insertData(0, "猫が")', '[猫|ねこ]が[本|ほん]を[読|よ]む'],
