@@ -27,6 +27,7 @@ export class AnnotationRegistry {
   private readonly annotations = new Set<Annotation>();
   /** Keyed by each annotation's text nodes and by its wrapper. */
   private readonly annotationsByNode = new Map<Node, Annotation>();
+  private readonly originalTexts = new Map<Text, string>();
   /** Total UTF-16 length of the annotated runs. */
   textLength = 0;
 
@@ -36,8 +37,7 @@ export class AnnotationRegistry {
 
   /** Returns the text that `node` held before it was emptied, if it is annotated. */
   getOriginalText(node: Text): string | undefined {
-    const run = this.annotationsByNode.get(node)?.run;
-    return run?.nodeTexts[run.nodes.indexOf(node)];
+    return this.originalTexts.get(node);
   }
 
   /** Reads the run that starts at `firstNode` as the page wrote it. */
@@ -143,6 +143,7 @@ export class AnnotationRegistry {
     run.nodes[run.nodes.length - 1].after(wrapper);
     const annotation: Annotation = { run, parent: wrapper.parentNode, wrapper, renderings };
     for (const node of run.nodes) {
+      this.originalTexts.set(node, node.data);
       emptyTextNode(node);
       this.annotationsByNode.set(node, annotation);
     }
@@ -158,7 +159,10 @@ export class AnnotationRegistry {
     [wrapper, ...run.nodes].forEach(node => this.annotationsByNode.delete(node));
     this.annotations.delete(annotation);
     this.textLength -= run.text.length;
-    run.nodes.forEach(node => node.dispatchEvent(new Event(TEXT_RELEASED_EVENT)));
+    for (const node of run.nodes) {
+      this.originalTexts.delete(node);
+      node.dispatchEvent(new Event(TEXT_RELEASED_EVENT));
+    }
 
     if (mutatedNodes.has(wrapper) && !run.nodes.some(node => mutatedNodes.has(node))) {
       unwrapInto(wrapper, run.nodes[0]);
