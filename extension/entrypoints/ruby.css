@@ -20,6 +20,7 @@ soegana-text > ruby > rt {
   font-weight: normal !important;
   letter-spacing: 0 !important;
   line-height: 1 !important;
+  text-combine-upright: none !important;
   text-emphasis: none !important;
   text-indent: 0 !important;
   white-space: nowrap !important;

@@ -1,4 +1,5 @@
 import { isShadowRoot } from './nodeTypes';
+import { findClosest, matchesSelector } from './selectors';
 import { isWrapper } from './wrapper';
 
 const EXCLUDED_SELECTOR = [
@@ -20,11 +21,11 @@ function getComposedParent({ parentNode, parentElement }: Node): Element | null 
 
 /** True for an element whose whole subtree is left alone. */
 export function isExcluded(element: Element): boolean {
-  return element.matches(EXCLUDED_SELECTOR);
+  return matchesSelector(element, EXCLUDED_SELECTOR);
 }
 
 export function isInExcludedSubtree(element: Element): boolean {
-  if (document.designMode === 'on' || element.closest(EXCLUDED_SELECTOR) !== null) {
+  if (document.designMode === 'on' || findClosest(element, EXCLUDED_SELECTOR) !== null) {
     return true;
   }
   const root = element.getRootNode();

@@ -3,6 +3,7 @@ import type { RubySpan } from '../../engine/token';
 import type { AnnotationRegistry } from './annotationRegistry';
 import { isExcluded, isInExcludedSubtree, isInline } from './elements';
 import { isElement, isText } from './nodeTypes';
+import { findClosest } from './selectors';
 import { MAX_SEGMENT_LENGTH, splitIntoSegments, type Segment } from './textRun';
 import { isWrapper } from './wrapper';
 
@@ -70,7 +71,7 @@ export function collectParagraphs(block: Element, registry: AnnotationRegistry):
   }
 
   if (!isInExcludedSubtree(block)) {
-    visitChildren(block, block.closest('ruby') !== null);
+    visitChildren(block, findClosest(block, 'ruby') !== null);
     endParagraph();
   }
   return paragraphs;

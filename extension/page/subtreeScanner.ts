@@ -1,5 +1,6 @@
 import { containsKanji } from '../../engine/text/script';
 import { isElement, isShadowRoot, isText } from './nodeTypes';
+import { matchesSelector } from './selectors';
 import { isWrapper } from './wrapper';
 
 const SCAN_SLICE_MS = 4;
@@ -55,7 +56,7 @@ export class SubtreeScanner {
       return;
     } else if (parent.shadowRoot !== null) {
       this.stack.push(parent.shadowRoot);
-    } else if (parent.localName.includes('-') && !parent.matches(':defined')) {
+    } else if (!matchesSelector(parent, ':defined')) {
       this.undefinedElements.add(parent);
       this.pollTimer ??= window.setInterval(() => this.addUpgradedElements(), UPGRADE_POLL_INTERVAL_MS);
     }
@@ -75,7 +76,7 @@ export class SubtreeScanner {
 
   private addUpgradedElements(): void {
     for (const element of this.undefinedElements) {
-      if (!element.isConnected || element.matches(':defined')) {
+      if (!element.isConnected || matchesSelector(element, ':defined')) {
         this.undefinedElements.delete(element);
         this.addSubtree(element);
         this.listener.onUpgrade(element);

@@ -1,5 +1,6 @@
 import type { RubySpan, TextRange } from '../../engine/token';
 import { isElement, isText } from './nodeTypes';
+import { findClosest } from './selectors';
 
 /** The element that displays an annotated copy of page text. Styled by entrypoints/ruby.css. */
 const WRAPPER_TAG = 'soegana-text';
@@ -45,7 +46,7 @@ export function isWrapper(node: Node | null): boolean {
 
 export function findEnclosingWrapper(node: Node): Element | null {
   const element = isElement(node) ? node : node.parentElement;
-  return element?.closest(WRAPPER_TAG) ?? null;
+  return element && findClosest(element, WRAPPER_TAG);
 }
 
 /**

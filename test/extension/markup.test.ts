@@ -107,6 +107,24 @@ test('puts no emphasis marks on a page that resets all properties', async () => 
   expect(emphasisStyle).toBe('none');
 });
 
+test('does not compress the reading of digits set upright in vertical text', async () => {
+  const page = await openAnnotatedPage(
+    '<p style="writing-mode: vertical-rl"><span style="text-combine-upright: all">42</span>年</p>',
+  );
+
+  const combination = await page
+    .locator('p rt')
+    .evaluate(reading => getComputedStyle(reading).textCombineUpright);
+
+  expect(combination).toBe('none');
+});
+
+test.each(['matches', 'closest', 'localName'])('annotates a form with a field named %s', async name => {
+  const page = await openAnnotatedPage(`<form>名前<input name="${name}"></form>`);
+
+  await waitForText(page.locator('main'), '[名前|なまえ]');
+});
+
 test('annotates an open shadow root under a strict content security policy', async () => {
   const page = await openAnnotatedPage(
     `<div><template shadowrootmode="open"><p>${SENTENCE}</p></template></div>`,
