@@ -1,9 +1,10 @@
+import { sumBy } from '../../engine/layout/statistics';
 import type { Point, Quad } from '../../engine/layout/types';
 import type { LineCorners, PixelPoint } from '../module/specs/SystemRecognizer.nitro';
 
 function sortClockwise(corners: PixelPoint[]): Point[] {
-  const centerX = corners.reduce((sum, { x }) => sum + x, 0) / corners.length;
-  const centerY = corners.reduce((sum, { y }) => sum + y, 0) / corners.length;
+  const centerX = sumBy(corners, ({ x }) => x) / corners.length;
+  const centerY = sumBy(corners, ({ y }) => y) / corners.length;
   // The y axis points down, so an ascending angle is clockwise.
   const getAngle = ({ x, y }: PixelPoint): number => Math.atan2(y - centerY, x - centerX);
   return [...corners].sort((first, second) => getAngle(first) - getAngle(second)).map(({ x, y }) => [x, y]);

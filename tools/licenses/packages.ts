@@ -45,7 +45,7 @@ interface PackageManifest {
   author?: string | { name: string };
 }
 
-export interface PackageLicense {
+interface PackageLicense {
   name: string;
   license: string;
   text: string;

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { groupBy } from '../lexicon/groupBy';
 import { PROJECT_ROOT } from '../paths';
 import { PACKAGES_NOTICE_ID, type Notice } from './notices';
 import { listPackageLicenses } from './packages';
@@ -20,12 +21,9 @@ function splitParagraphs(text: string): Paragraph[] {
 
 /** Packages with the same license text share one heading. */
 function listPackageParagraphs(): Paragraph[] {
-  const namesByText = new Map<string, string[]>();
-  for (const { name, text } of listPackageLicenses()) {
-    namesByText.set(text, [...(namesByText.get(text) ?? []), name]);
-  }
-  return [...namesByText].flatMap(([text, names]) => [
-    { text: names.join(', '), isHeading: true },
+  const packagesByText = groupBy(listPackageLicenses(), ({ text }) => text);
+  return [...packagesByText].flatMap(([text, packages]) => [
+    { text: packages.map(({ name }) => name).join(', '), isHeading: true },
     ...splitParagraphs(text),
   ]);
 }

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { PROJECT_ROOT } from '../paths';
 
-export const NATIVE_MODULE_DIRECTORY = join(PROJECT_ROOT, 'native', 'module');
+const NATIVE_MODULE_DIRECTORY = join(PROJECT_ROOT, 'native', 'module');
 export const BINDINGS_DIRECTORY = join(NATIVE_MODULE_DIRECTORY, 'nitrogen', 'generated');
 
 const NITROGEN_PATH = join(PROJECT_ROOT, 'node_modules', 'nitrogen', 'lib', 'index.js');
