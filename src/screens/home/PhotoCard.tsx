@@ -15,9 +15,9 @@ export function PhotoCard({ onPress }: { onPress(): void }): ReactElement {
       <Touchable
         aria-label="Photo"
         accessibilityHint={DESCRIPTION}
-        className="absolute inset-0 rounded-card bg-accent"
+        className="rounded-card bg-accent"
         onPress={onPress}
-        style={{ boxShadow: SHADOWS.card }}
+        style={[StyleSheet.absoluteFill, { boxShadow: SHADOWS.card }]}
       />
       <View aria-hidden className="flex-row items-center gap-3 p-gutter" style={styles.content}>
         <View className="flex-1 gap-0.5">

@@ -107,11 +107,7 @@ export function PassageList({
       getItemLayout={(_rows, index) => ({ index, length: rowHeight, offset: getRowTop(index, rowHeight) })}
       initialNumToRender={Math.ceil(frame.height / rowHeight)}
       windowSize={WINDOW_SIZE}
-      contentContainerStyle={{
-        flexGrow: 1,
-        paddingTop: VERTICAL_PADDING,
-        paddingBottom: VERTICAL_PADDING + coveredHeight,
-      }}
+      contentContainerStyle={[styles.content, { paddingBottom: VERTICAL_PADDING + coveredHeight }]}
       ListFooterComponent={
         <>
           <View onLayout={revealPanel}>{panel}</View>
@@ -128,4 +124,7 @@ export function PassageList({
   );
 }
 
-const styles = StyleSheet.create({ footer: { flexGrow: 1, paddingTop: VERTICAL_PADDING } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: VERTICAL_PADDING },
+  footer: { flexGrow: 1, paddingTop: VERTICAL_PADDING },
+});
