@@ -69,6 +69,13 @@ test('a passage that is opened again comes from the token cache', async () => {
   expect(analyze).not.toHaveBeenCalled();
 });
 
+test('the dictionary is preloaded after the passage is shown', async () => {
+  const { dictionary } = await renderPassage('本を読む');
+  const lookup = jest.spyOn(dictionary, 'lookup');
+  act(() => jest.runOnlyPendingTimers());
+  expect(lookup).toHaveBeenCalledTimes(1);
+});
+
 test('text without Japanese shows a notice and disables Translate', async () => {
   await renderPassage('Hello 😀');
   expect(screen.getByText('No Japanese text detected')).toBeOnTheScreen();

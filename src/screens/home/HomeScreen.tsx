@@ -17,6 +17,9 @@ import { RecentPassages } from '../history/RecentPassages';
 import { PassageField } from './PassageField';
 import { PhotoCard } from './PhotoCard';
 
+/** Has a counter, a heteronym and an inflection, whose tables the analyzer builds on first use. */
+const WARM_UP_TEXT = '今日は2人で市場へ行きました。';
+
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { analyzer } = useServices();
   const { scheme } = useTheme();
@@ -24,7 +27,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
   useEffect(() => {
     // Loads the lexicon ahead of the first paste. Reading repeats a failed load and reports it.
-    analyzer.analyze('').catch(() => undefined);
+    analyzer.analyze(WARM_UP_TEXT).catch(() => undefined);
   }, [analyzer]);
 
   return (

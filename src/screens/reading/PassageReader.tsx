@@ -17,6 +17,7 @@ import { getStoredTranslation } from '../../translation/usePassageTranslation';
 import { WordSheet } from '../word/WordSheet';
 import { PassageList } from './PassageList';
 import { ReadingToolbar, TOOLBAR_HEIGHT } from './ReadingToolbar';
+import { useDictionaryPreload } from './useDictionaryPreload';
 import { usePickedReadings } from './usePickedReadings';
 
 export interface WordSelection {
@@ -50,6 +51,7 @@ export function PassageReader({
   const pack = useTranslationPack();
   const passageSpeech = useSpeechQueue();
   const wordSpeech = useSpeechQueue();
+  useDictionaryPreload();
 
   const [passageId, setPassageId] = useState(initialPassageId);
   const [sheetHeight, setSheetHeight] = useState(0);
