@@ -11,7 +11,7 @@ import { Typography } from '../components/Typography';
 import { useForegroundRefresh } from '../lib/useForegroundRefresh';
 import { useUpdateSettings } from '../lib/useStoreWrites';
 import { useServices } from '../services/ServicesContext';
-import { useSettings } from '../store/hooks';
+import { useSettings, useStore } from '../store/hooks';
 import { MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '../store/types';
 import { useTheme } from '../theme/ThemeProvider';
 import { SIZES } from '../theme/tokens';
@@ -23,12 +23,13 @@ const RATE_PREVIEW_TEXT = 'この速さで読み上げます。';
 export function SpeechSettings(): ReactElement {
   const { colors } = useTheme();
   const { speaker } = useServices();
+  const store = useStore();
   const { speechRate } = useSettings();
   const updateSettings = useUpdateSettings();
   const { speakingIndex, speakAll, stopSpeaking } = useSpeechQueue();
   const [hasVoice, setHasVoice] = useState(true);
   // The slider is uncontrolled: feeding values back during a drag makes the thumb jitter.
-  const [initialRate] = useState(speechRate);
+  const [slider, setSlider] = useState({ key: 0, initialRate: speechRate });
 
   useForegroundRefresh(
     useCallback(() => {
@@ -36,12 +37,21 @@ export function SpeechSettings(): ReactElement {
     }, [speaker]),
   );
 
+  /** Moves the thumb back if `thumbRate` could not be saved. */
+  function resetUnsavedRate(thumbRate: number): void {
+    const storedRate = store.getSettings().speechRate;
+    if (Math.abs(thumbRate - storedRate) > RATE_STEP / 2) {
+      setSlider({ key: slider.key + 1, initialRate: storedRate });
+    }
+  }
+
   return (
     <>
       <SectionTitle title="Speech" />
       <FormRow label="Rate">
         <View className="grow basis-56 flex-row items-center gap-2">
           <Slider
+            key={slider.key}
             accessibilityLabel="Speech rate"
             // Android requires integers, so the range is in percent.
             accessibilityValue={{
@@ -52,7 +62,8 @@ export function SpeechSettings(): ReactElement {
             minimumValue={MIN_SPEECH_RATE}
             maximumValue={MAX_SPEECH_RATE}
             step={RATE_STEP}
-            value={initialRate}
+            value={slider.initialRate}
+            onSlidingComplete={resetUnsavedRate}
             onValueChange={rate => updateSettings({ speechRate: Number(rate.toFixed(1)) })}
             minimumTrackTintColor={colors.accent}
             maximumTrackTintColor={colors.hairline}

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSpeakerStandIn } from '../stand-ins/speaker';
+import { createMemoryStorage } from '../stand-ins/storage';
 import { pressButton, renderApp, renderPassage } from './support/renderApp';
 
 async function startSpeaking(speaker = createSpeakerStandIn()) {
@@ -67,4 +68,16 @@ test('Settings says when no voice is installed', async () => {
   await renderApp({ speaker: createSpeakerStandIn({ hasVoice: false }) });
   await pressButton('Settings');
   expect(screen.getByText('Install a Japanese voice in system settings')).toBeOnTheScreen();
+});
+
+test('the slider is reset when the rate cannot be saved', async () => {
+  const storage = createMemoryStorage();
+  await renderApp({ storage });
+  await pressButton('Settings');
+  storage.failWritesAfter(0);
+  const draggedSlider = screen.getByLabelText('Speech rate');
+  await act(async () => fireEvent(draggedSlider, 'valueChange', 1.5));
+  await act(async () => fireEvent(draggedSlider, 'slidingComplete', 1.5));
+  expect(screen.getByLabelText('Speech rate') === draggedSlider).toBe(false);
+  expect(screen.getByLabelText('Speech rate').props.value).toBe(1);
 });
