@@ -25,6 +25,13 @@ test('a double tap on Favorite toggles it once', async () => {
   expect(await getButton(page, 'Remove Favorite').count()).toBe(1);
 });
 
+test('a double tap on Read this does not reach the Reading toolbar', async () => {
+  const page = await openPhoto(getSamplePath('sign.jpg'));
+  await getButton(page, 'Read this').dblclick();
+  await page.getByTestId('passage').waitFor();
+  expect(await getButton(page, 'Favorite').count()).toBe(1);
+});
+
 test('a double tap on Apply does not press the button that replaces it', async () => {
   const page = await openPhoto(getSamplePath('sign.jpg'));
   await pressButton(page, 'Crop');
