@@ -5,7 +5,7 @@ import { PROJECT_ROOT } from '../paths';
 const ICON_PATH = join(PROJECT_ROOT, 'assets', 'brand', 'icon.svg');
 const TRANSPARENT = '#00000000';
 
-export interface IconLayout {
+interface IconLayout {
   width: number;
   /** Defaults to `width`. */
   height?: number;

@@ -5,7 +5,7 @@ import { computeContentHash } from './contentHash';
 
 const STAMP_DIRECTORY = join(GENERATED_DIRECTORY, 'stamps');
 
-export interface BuildStep {
+interface BuildStep {
   outputPath: string;
   /** Files and directories, relative to the project root, whose contents determine the output. */
   inputPaths: string[];

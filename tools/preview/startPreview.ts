@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { join } from 'node:path';
 import { PROJECT_ROOT } from '../paths';
 
-export interface PreviewServer {
+interface PreviewServer {
   url: string;
   stop(): void;
 }
