@@ -7,7 +7,7 @@ import { installRecordingVoice } from './support/voice';
 
 const TIMEOUT_MS = 360_000;
 
-async function pressButtons(page, names: string[]) {
+async function pressButtons(page, names: (string | RegExp)[]) {
   for (const name of names) {
     await pressButton(page, name);
   }
@@ -30,7 +30,7 @@ async function collectRequestOrigins(previewUrl: string) {
   await tapWord(page, '本');
   await findText(page, 'in this sentence');
 
-  await pressButtons(page, ['Back', 'History', 'Back', 'Settings', 'Browser extension', 'Back', 'About']);
+  await pressButtons(page, ['Back', 'History', 'Back', 'Settings', /^Browser extension/, 'Back', /^About/]);
   await pressButtons(page, ['Back', 'Back', 'Photo']);
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Library')]);
   await fileChooser.setFiles(join(PROJECT_ROOT, 'dev/samples/photos/sign.jpg'));

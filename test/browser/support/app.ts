@@ -47,11 +47,11 @@ export function setSwitches(page: Page, switches: Partial<Switches>) {
   return page.evaluate(writeSwitches, { prefix: SWITCH_KEY_PREFIX, switches, shouldOverwrite: true });
 }
 
-export function getButton(page: Page, name: string) {
+export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
-export function pressButton(page: Page, name: string) {
+export function pressButton(page: Page, name: string | RegExp) {
   return getButton(page, name).click();
 }
 
