@@ -106,6 +106,7 @@ test.each([
   '千歳',
   '七五三',
   '万一',
+  '幾分',
   '何',
   '数',
 ])('leaves the lexicon word %s alone', text => {
