@@ -47,7 +47,7 @@ export function createAnalyzer(lexiconBuffer: ArrayBuffer): LoadedAnalyzer {
         builder.addSentence(text, offset, morphemes);
         offset += text.length;
       }
-      return builder.finish();
+      return builder.finishTokens();
     },
     scoreText: text => findBestPath(normalizeText(text).text).pathCost,
   };

@@ -1,19 +1,9 @@
+import { memoizeAsync } from '../memoizeAsync';
 import { createAnalyzer } from './createAnalyzer';
-import type { Analyzer, LoadedAnalyzer } from './types';
+import type { Analyzer } from './types';
 
 export function createLazyAnalyzer(loadLexicon: () => Promise<ArrayBuffer>, dataVersion: string): Analyzer {
-  let pendingAnalyzer: Promise<LoadedAnalyzer> | null = null;
-
-  async function loadAnalyzer(): Promise<LoadedAnalyzer> {
-    try {
-      pendingAnalyzer ??= loadLexicon().then(createAnalyzer);
-      return await pendingAnalyzer;
-    } catch (error) {
-      pendingAnalyzer = null;
-      throw error;
-    }
-  }
-
+  const loadAnalyzer = memoizeAsync(async () => createAnalyzer(await loadLexicon()));
   return {
     dataVersion,
     analyze: async text => (await loadAnalyzer()).analyze(text),

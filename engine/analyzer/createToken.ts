@@ -3,13 +3,14 @@ import type { Lemma, TextRange, Token } from '../token';
 import { EMPTY_LIST, type Morpheme, type MorphemeReading } from './morpheme';
 import { applySuffixRule } from './wordClass';
 
-function getKana(text: string, range: TextRange, choice: MorphemeReading): string {
-  if (choice.reading !== null) {
-    return choice.reading;
-  }
-  return choice.ruby.length > 0 || choice.wordClass.hasKatakana
-    ? composeReading(text, range.start, range.end, choice.ruby)
-    : text.slice(range.start, range.end);
+function readsAsWritten(choice: MorphemeReading): boolean {
+  return choice.ruby.length === 0 && !choice.wordClass.hasKatakana && choice.reading === null;
+}
+
+function getKana(text: string, { start, end }: TextRange, choice: MorphemeReading): string {
+  return readsAsWritten(choice)
+    ? text.slice(start, end)
+    : (choice.reading ?? composeReading(text, start, end, choice.ruby));
 }
 
 /** `inflectionKana` is the reading of the morphemes that follow `head` in its token. */
@@ -43,8 +44,9 @@ export function createToken(
   const { start, wordClass, alternatives } = head;
   const { end } = morphemes[endIndex - 1];
   const surface = text.slice(start, end);
-  const headKana = getKana(text, head, head);
-  let lemma = applySuffixRule(end === head.end ? surface : text.slice(start, head.end), wordClass.lemmaRule);
+  const headSurface = end === head.end ? surface : text.slice(start, head.end);
+  const headKana = readsAsWritten(head) ? headSurface : getKana(text, head, head);
+  let lemma = applySuffixRule(headSurface, wordClass.lemmaRule);
   let lemmaReading = applySuffixRule(headKana, wordClass.lemmaReadingRule);
   let { pos } = wordClass;
   let { ruby } = head;
@@ -66,7 +68,7 @@ export function createToken(
     end,
     surface,
     normalizedSurface: surface,
-    reading: headKana + inflectionKana,
+    reading: end === head.end ? headKana : headKana + inflectionKana,
     lemma,
     lemmaReading,
     pos,

@@ -8,13 +8,7 @@ import {
 
 export type LatticeSections = Pick<
   Lexicon,
-  | 'trieLabels'
-  | 'trieBases'
-  | 'trieChecks'
-  | 'connectionCosts'
-  | 'entryCosts'
-  | 'characterCategories'
-  | 'unknownWordRules'
+  'trieLabels' | 'trieSlots' | 'connectionCosts' | 'entryCosts' | 'characterCategories' | 'unknownWordRules'
 >;
 
 /** A lexicon entry at a text range, linked to the cheapest path that reaches it. */
@@ -31,14 +25,20 @@ export interface LatticeNode {
 /** Returns a cost to add to `entry` at a text range. Training uses it to constrain the path. */
 export type CostAdjuster = (entry: number, start: number, end: number) => number;
 
-/** Returns the end-of-text node; its `previous` chain is the best path, back to the start-of-text node. */
+/**
+ * Returns the end-of-text node. Its `previous` chain is the best path, back to the start-of-text node,
+ * and is valid until the next call.
+ */
 export type PathFinder = (text: string, adjustCost?: CostAdjuster) => LatticeNode;
 
-const BOUNDARY_CONNECTION_ID = 0;
+export const BOUNDARY_CONNECTION_ID = 0;
+/** A node this much dearer than the best one that ends at its offset practically never recovers. */
+const BEAM_WIDTH = 10_000;
+const NO_COST_LIMIT = 0x3fffffff;
 /** As in MeCab, a longer run of kana is not proposed as one unknown word. */
 const MAX_KANA_GROUP_LENGTH = 25;
 
-function createBoundaryNode(start: number): LatticeNode {
+function createNode(start: number): LatticeNode {
   return {
     entry: -1,
     start,
@@ -49,113 +49,159 @@ function createBoundaryNode(start: number): LatticeNode {
   };
 }
 
-/** Viterbi search with MeCab's cost model. Nodes are objects because interpreters read fields fastest. */
+/** Unlinks the nodes of a list that cost `costLimit` or more, and returns its new head. */
+function pruneNodes(head: LatticeNode, costLimit: number): LatticeNode {
+  let kept: LatticeNode | null = null;
+  for (let node: LatticeNode | null = head; node !== null;) {
+    const sibling: LatticeNode | null = node.sibling;
+    if (node.pathCost < costLimit) {
+      node.sibling = kept;
+      kept = node;
+    }
+    node = sibling;
+  }
+  return kept!;
+}
+
+/** Viterbi search with MeCab's cost model. Nodes are pooled objects, since interpreters read fields fastest. */
 export function createPathFinder(lexicon: LatticeSections): PathFinder {
-  const { trieLabels, trieBases, trieChecks, connectionCosts, entryCosts } = lexicon;
+  const { trieLabels, trieSlots, connectionCosts, entryCosts } = lexicon;
   const { characterCategories, unknownWordRules } = lexicon;
   const entryCountMask = (1 << ENTRY_COUNT_BITS) - 1;
 
-  return (text, adjustCost) => {
+  // The state of the current search.
+  const nodePool: LatticeNode[] = [];
+  const codeUnits: number[] = [];
+  const nodesByEnd: (LatticeNode | null)[] = [];
+  const costLimitsByEnd: number[] = [];
+  let nodeCount = 0;
+  let text = '';
+  let categoryRunEnd = 0;
+  let adjustCost: CostAdjuster | undefined;
+
+  function startSearch(searchText: string, searchAdjuster: CostAdjuster | undefined): void {
+    text = searchText;
+    adjustCost = searchAdjuster;
+    nodeCount = 0;
+    categoryRunEnd = 0;
+    nodesByEnd[0] = createNode(0);
+    costLimitsByEnd[0] = NO_COST_LIMIT;
+    for (let offset = 0; offset < searchText.length; offset++) {
+      codeUnits[offset] = searchText.charCodeAt(offset);
+      nodesByEnd[offset + 1] = null;
+      costLimitsByEnd[offset + 1] = NO_COST_LIMIT;
+    }
+  }
+
+  function addNodes(entryRange: number, start: number, end: number): void {
+    const predecessors = nodesByEnd[start]!;
+    const costs = connectionCosts;
+    let costLimit = costLimitsByEnd[end];
+    let entry = entryRange >> ENTRY_COUNT_BITS;
+    for (const entryEnd = entry + (entryRange & entryCountMask); entry < entryEnd; entry++) {
+      const packedCost = entryCosts[entry];
+      const connectionId = packedCost & 0xffff;
+      const rowOffset = connectionId * CONNECTION_ID_COUNT;
+      let previous = predecessors;
+      let pathCost = previous.pathCost + costs[rowOffset + previous.connectionId];
+      for (let other = previous.sibling; other !== null; other = other.sibling) {
+        const cost = other.pathCost + costs[rowOffset + other.connectionId];
+        if (cost <= pathCost) {
+          pathCost = cost;
+          previous = other;
+        }
+      }
+      pathCost += packedCost >> 16;
+      if (adjustCost !== undefined) {
+        pathCost += adjustCost(entry, start, end);
+      }
+      if (pathCost < costLimit) {
+        if (nodeCount === nodePool.length) {
+          nodePool.push(createNode(0));
+        }
+        const node = nodePool[nodeCount++];
+        node.entry = entry;
+        node.start = start;
+        node.connectionId = connectionId;
+        node.pathCost = pathCost;
+        node.previous = previous;
+        node.sibling = nodesByEnd[end];
+        nodesByEnd[end] = node;
+        costLimit = pathCost + BEAM_WIDTH < costLimit ? pathCost + BEAM_WIDTH : costLimit;
+      }
+    }
+    costLimitsByEnd[end] = costLimit;
+  }
+
+  /** Returns whether any lexicon word starts at `start`. */
+  function addKnownWords(start: number): boolean {
     const textLength = text.length;
-    const nodesByEnd = new Array<LatticeNode | null>(textLength + 1).fill(null);
-    const codeUnits: number[] = [];
-    for (let offset = 0; offset < textLength; offset++) {
-      codeUnits[offset] = text.charCodeAt(offset);
-    }
-    let categoryRunEnd = 0;
-
-    function addNodes(entryRange: number, start: number, end: number): void {
-      const predecessors = nodesByEnd[start]!;
-      const costs = connectionCosts;
-      let sibling = nodesByEnd[end];
-      let entry = entryRange >> ENTRY_COUNT_BITS;
-      for (const entryEnd = entry + (entryRange & entryCountMask); entry < entryEnd; entry++) {
-        const packedCost = entryCosts[entry];
-        const connectionId = packedCost & 0xffff;
-        const rowOffset = connectionId * CONNECTION_ID_COUNT;
-        let previous = predecessors;
-        let pathCost = previous.pathCost + costs[rowOffset + previous.connectionId];
-        for (let node = previous.sibling; node !== null; node = node.sibling) {
-          const cost = node.pathCost + costs[rowOffset + node.connectionId];
-          if (cost < pathCost) {
-            pathCost = cost;
-            previous = node;
-          }
-        }
-        pathCost += packedCost >> 16;
-        if (adjustCost !== undefined) {
-          pathCost += adjustCost(entry, start, end);
-        }
-        sibling = { entry, start, connectionId, pathCost, previous, sibling };
+    let hasMatch = false;
+    let base = trieSlots[1];
+    for (let end = start; end < textLength;) {
+      const label = trieLabels[codeUnits[end++]];
+      const slotOffset = 2 * (base + label);
+      const edge = trieSlots[slotOffset];
+      if (edge >> 1 !== label) {
+        break;
       }
-      nodesByEnd[end] = sibling;
-    }
-
-    /** Returns whether any lexicon word starts at `start`. */
-    function addKnownWords(start: number): boolean {
-      let hasMatch = false;
-      let base = trieBases[0];
-      for (let end = start; end < textLength;) {
-        const label = trieLabels[codeUnits[end++]];
-        if (trieChecks[base + label] !== label) {
-          break;
-        }
-        base = trieBases[base + label];
-        if (base < 0) {
-          addNodes(-base, start, end);
-          return true;
-        }
-        if (trieChecks[base + TERMINAL_LABEL] === TERMINAL_LABEL) {
-          addNodes(-trieBases[base + TERMINAL_LABEL], start, end);
-          hasMatch = true;
-        }
+      base = trieSlots[slotOffset + 1];
+      if (base < 0) {
+        addNodes(-base, start, end);
+        return true;
       }
-      return hasMatch;
-    }
-
-    function findCharacterEnd(start: number): number {
-      return codeUnits[start] >= 0xd800 && text.codePointAt(start)! > 0xffff ? start + 2 : start + 1;
-    }
-
-    function addUnknownWords(start: number, category: number): void {
-      // The run end is reused by later offsets of the run, which keeps long runs linear.
-      if (categoryRunEnd <= start) {
-        categoryRunEnd = start;
-        while (categoryRunEnd < textLength && characterCategories[codeUnits[categoryRunEnd]] === category) {
-          categoryRunEnd = findCharacterEnd(categoryRunEnd);
-        }
-      }
-      const ruleOffset = category * UNKNOWN_RULE_LENGTH;
-      const maxLength = unknownWordRules[ruleOffset + 2];
-      const entryRange = unknownWordRules[ruleOffset + 3];
-      const isGrouped =
-        unknownWordRules[ruleOffset + 1] === 1 &&
-        (maxLength === 0 || categoryRunEnd - start <= MAX_KANA_GROUP_LENGTH);
-      if (isGrouped) {
-        addNodes(entryRange, start, categoryRunEnd);
-      }
-      for (let length = 1, end = start; length <= maxLength && end < categoryRunEnd; length++) {
-        end = findCharacterEnd(end);
-        if (!isGrouped || end < categoryRunEnd) {
-          addNodes(entryRange, start, end);
-        }
+      if ((edge & 1) === 1) {
+        addNodes(-trieSlots[2 * (base + TERMINAL_LABEL) + 1], start, end);
+        hasMatch = true;
       }
     }
+    return hasMatch;
+  }
 
-    nodesByEnd[0] = createBoundaryNode(0);
-    for (let start = 0; start < textLength; start++) {
-      if (nodesByEnd[start] !== null) {
+  function findCharacterEnd(start: number): number {
+    return codeUnits[start] >= 0xd800 && text.codePointAt(start)! > 0xffff ? start + 2 : start + 1;
+  }
+
+  function addUnknownWords(start: number, category: number): void {
+    // The run end is reused by later offsets of the run, which keeps long runs linear.
+    if (categoryRunEnd <= start) {
+      categoryRunEnd = start;
+      while (categoryRunEnd < text.length && characterCategories[codeUnits[categoryRunEnd]] === category) {
+        categoryRunEnd = findCharacterEnd(categoryRunEnd);
+      }
+    }
+    const ruleOffset = category * UNKNOWN_RULE_LENGTH;
+    const maxLength = unknownWordRules[ruleOffset + 2];
+    const entryRange = unknownWordRules[ruleOffset + 3];
+    const isGrouped =
+      unknownWordRules[ruleOffset + 1] === 1 &&
+      (maxLength === 0 || categoryRunEnd - start <= MAX_KANA_GROUP_LENGTH);
+    if (isGrouped) {
+      addNodes(entryRange, start, categoryRunEnd);
+    }
+    for (let length = 1, end = start; length <= maxLength && end < categoryRunEnd; length++) {
+      end = findCharacterEnd(end);
+      if (!isGrouped || end < categoryRunEnd) {
+        addNodes(entryRange, start, end);
+      }
+    }
+  }
+
+  return (searchText, searchAdjuster) => {
+    startSearch(searchText, searchAdjuster);
+    for (let start = 0; start < searchText.length; start++) {
+      const predecessors = nodesByEnd[start];
+      if (predecessors !== null) {
+        nodesByEnd[start] = pruneNodes(predecessors, costLimitsByEnd[start]);
         const category = characterCategories[codeUnits[start]];
         if (!addKnownWords(start) || unknownWordRules[category * UNKNOWN_RULE_LENGTH] === 1) {
           addUnknownWords(start, category);
         }
-        // Releases the nodes that no later node chose as its predecessor.
-        nodesByEnd[start] = null;
       }
     }
 
-    const endNode = createBoundaryNode(textLength);
-    for (let node = nodesByEnd[textLength]; node !== null; node = node.sibling) {
+    const endNode = createNode(searchText.length);
+    for (let node = nodesByEnd[searchText.length]; node !== null; node = node.sibling) {
       const pathCost = node.pathCost + connectionCosts[node.connectionId];
       if (endNode.previous === null || pathCost < endNode.pathCost) {
         endNode.pathCost = pathCost;

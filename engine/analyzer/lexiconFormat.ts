@@ -2,13 +2,14 @@
  * The lexicon file is a header of 32-bit integers (signature, then the byte offset and element count
  * of each section) followed by the sections, which are used in place as typed arrays.
  */
-export const SECTION_TYPES = {
+const SECTION_TYPES = {
   /** Trie label by UTF-16 code unit; 0 if no word contains it. Variant kanji share their standard form's. */
   trieLabels: Uint16Array,
-  /** Double array: the offset of a node's children, or the negated entry range of a terminal slot. */
-  trieBases: Int32Array,
-  /** The label of the edge that leads to each slot. */
-  trieChecks: Uint16Array,
+  /**
+   * Double array of pairs. The first value is `label << 1 | hasTerminalEdge` for the edge into the slot.
+   * The second is the base slot of the node's children or, for a leaf, its negated entry range.
+   */
+  trieSlots: Int32Array,
   /** Indexed by `rightId * CONNECTION_ID_COUNT + leftId`. */
   connectionCosts: Int16Array,
   /** By entry: `cost << 16 | connectionId`. */
@@ -35,7 +36,7 @@ export const SECTION_TYPES = {
   kanjiReadings: Uint16Array,
   /** By entry: the offset of its record in `candidateLists`; 0 if it has one reading. */
   entryCandidates: Int32Array,
-  /** Records of a stem key (0 without context weights), a count and `CANDIDATE_LENGTH` values each. */
+  /** Records of a stem key, the stem's `ModelScope`, a count and `CANDIDATE_LENGTH` values each. */
   candidateLists: Int32Array,
   /** Records of one score per `Attachment`. */
   priorScores: Int16Array,
@@ -43,7 +44,7 @@ export const SECTION_TYPES = {
   contextWeights: Int32Array,
 } as const;
 
-export type SectionName = keyof typeof SECTION_TYPES;
+type SectionName = keyof typeof SECTION_TYPES;
 export type Lexicon = { [Name in SectionName]: InstanceType<(typeof SECTION_TYPES)[Name]> };
 
 export const SECTION_NAMES = Object.keys(SECTION_TYPES) as SectionName[];

@@ -45,8 +45,8 @@ export function createMorphemeDecoder(lexicon: Lexicon): MorphemeDecoder {
     if (offset === 0) {
       return EMPTY_LIST;
     }
-    const ruby: RubySpan[] = [];
     const spanCount = rubyRecords[offset++];
+    const ruby = new Array<RubySpan>(spanCount);
     for (let index = 0; index < spanCount; index++) {
       const spanStart = start + rubyRecords[offset++];
       const spanEnd = start + rubyRecords[offset++];

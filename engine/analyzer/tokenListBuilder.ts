@@ -72,7 +72,7 @@ export class TokenListBuilder {
     }
   }
 
-  finish(): Token[] {
+  finishTokens(): Token[] {
     this.addWhitespaceTokens(this.source.length);
     return this.tokens;
   }

@@ -49,5 +49,6 @@ export function decodeWordClass(record: Uint16Array): WordClass {
 }
 
 export function applySuffixRule(text: string, rule: SuffixRule): string {
-  return (rule.removedLength === 0 ? text : text.slice(0, -rule.removedLength)) + rule.suffix;
+  const stem = rule.removedLength === 0 ? text : text.slice(0, -rule.removedLength);
+  return rule.suffix === '' ? stem : stem + rule.suffix;
 }

@@ -4,6 +4,7 @@ import type { RubySpan } from '../token';
 
 /** Kana that are pronounced as written. ヶ and ヵ are not, so they belong to the kanji run. */
 const LITERAL_RUN_PATTERN = /([ぁ-ゔァ-ヴー]+)/;
+const GREEDY_CONTEXT_PATTERN = /^[のつにとが]$/;
 const NON_INITIAL_KANA_PATTERN = /^[ぁぃぅぇぉゃゅょっんー]/;
 
 /** `runs` alternates between text that needs a reading (even indices) and literal kana (odd indices). */
@@ -21,9 +22,11 @@ function alignRuns(runs: string[], runIndex: number, start: number, reading: str
   if (NON_INITIAL_KANA_PATTERN.test(reading)) {
     return null;
   }
+  // In 物の怪 and 五つ子 the doubled kana ends the first kanji; in 為す術 it starts the second.
+  const isGreedy = run.length === 1 && GREEDY_CONTEXT_PATTERN.test(runs[runIndex + 1] ?? '');
   for (let step = 0; step < reading.length; step++) {
-    // Lengths of at least one kana per character are tried first, then the shorter ones.
-    const length = ((run.length - 1 + step) % reading.length) + 1;
+    // Otherwise lengths of at least one kana per character are tried first, then the shorter ones.
+    const length = isGreedy ? reading.length - step : ((run.length - 1 + step) % reading.length) + 1;
     const laterSpans = alignRuns(runs, runIndex + 1, end, reading.slice(length));
     if (laterSpans !== null) {
       return containsKanji(run)

@@ -8,7 +8,7 @@ export enum Bond {
   Word,
   /** Two lone kanji are usually one word that the lexicon lacks. */
   Kanji,
-  /** On the left, a verb or number, which may or may not take a suffix. On the right, an inflection or さん. */
+  /** On the left, a verb, na-adjective, number or a given name's surname. On the right, an inflection or さん. */
   Grammatical,
 }
 
@@ -20,6 +20,8 @@ export const ATTACHMENT_COUNT = BOND_COUNT * BOND_COUNT;
 
 const FIRST_KATAKANA = 0x30a1;
 const FIRST_KANJI = 0x3400;
+export const SURNAME_CONNECTION_ID = 1290;
+export const GIVEN_NAME_CONNECTION_ID = 1291;
 export const HONORIFIC_CONNECTION_ID = 1302;
 const INFLECTION_ROLES = new Set<Role>(['inflection', 'teParticle', 'contractedVerb', 'ending']);
 const COMPOUNDING_PARTS_OF_SPEECH = new Set<PartOfSpeech>([
@@ -33,7 +35,7 @@ const COMPOUNDING_PARTS_OF_SPEECH = new Set<PartOfSpeech>([
 /** IPADIC's adverbial and formal nouns, which precede a word without joining it (昨日店で). */
 const FREE_CONNECTION_IDS = new Set([1305, 1310, 1313, 1314]);
 
-enum Script {
+export enum Script {
   Other,
   Hiragana,
   Katakana,
@@ -60,27 +62,37 @@ function getNounBond(neighbour: Morpheme, adjacentCode: number): Bond {
   return neighbour.end - neighbour.start === 1 && adjacentCode >= FIRST_KANJI ? Bond.Kanji : Bond.Word;
 }
 
-function findLeftBond(previous: Morpheme, adjacentCode: number): Bond {
+function findLeftBond(previous: Morpheme, morpheme: Morpheme, adjacentCode: number): Bond {
   const { pos } = previous.wordClass;
-  if (pos === 'verb' || previous.reading !== null) {
+  const isGivenName =
+    previous.connectionId === SURNAME_CONNECTION_ID && morpheme.connectionId === GIVEN_NAME_CONNECTION_ID;
+  if (isGivenName || pos === 'verb' || pos === 'naAdjective' || previous.reading !== null) {
     return Bond.Grammatical;
   }
-  const isPolitePrefix = pos === 'prefix' && previous.ruby.length === 0;
-  const canJoin =
-    COMPOUNDING_PARTS_OF_SPEECH.has(pos) &&
-    !FREE_CONNECTION_IDS.has(previous.connectionId) &&
-    !isPolitePrefix;
-  return canJoin ? getNounBond(previous, adjacentCode) : Bond.None;
+  const isSuffix = morpheme.wordClass.pos === 'suffix';
+  const isAfterKana = getScript(adjacentCode) === Script.Hiragana;
+  const isPolitePrefix = pos === 'prefix' && isAfterKana;
+  if (
+    !COMPOUNDING_PARTS_OF_SPEECH.has(pos) ||
+    FREE_CONNECTION_IDS.has(previous.connectionId) ||
+    isPolitePrefix
+  ) {
+    return isSuffix && getScript(adjacentCode) === Script.Kanji ? Bond.Grammatical : Bond.None;
+  }
+  // A kana noun before another noun is often an adverb in disguise (あまり, かなり).
+  return isAfterKana && !isSuffix ? Bond.Grammatical : getNounBond(previous, adjacentCode);
 }
 
 function findRightBond(morpheme: Morpheme, next: Morpheme, adjacentCode: number): Bond {
   const { pos, role } = next.wordClass;
-  if (INFLECTION_ROLES.has(role) || next.connectionId === HONORIFIC_CONNECTION_ID) {
+  const isStemBeforeVerb = morpheme.wordClass.role === 'adjective' && role === 'verb';
+  if (isStemBeforeVerb || INFLECTION_ROLES.has(role) || next.connectionId === HONORIFIC_CONNECTION_ID) {
     return Bond.Grammatical;
   }
   const canJoin =
     getScript(adjacentCode) > Script.Hiragana &&
     COMPOUNDING_PARTS_OF_SPEECH.has(pos) &&
+    morpheme.wordClass.pos !== 'pronoun' &&
     !FREE_CONNECTION_IDS.has(morpheme.connectionId);
   return canJoin ? getNounBond(next, adjacentCode) : Bond.None;
 }
@@ -89,7 +101,9 @@ export function getAttachment(text: string, morphemes: readonly Morpheme[], inde
   const morpheme = morphemes[index];
   const isLast = index + 1 === morphemes.length;
   const leftBond =
-    index === 0 ? Bond.None : findLeftBond(morphemes[index - 1], text.charCodeAt(morpheme.start - 1));
+    index === 0
+      ? Bond.None
+      : findLeftBond(morphemes[index - 1], morpheme, text.charCodeAt(morpheme.start - 1));
   const rightBond = isLast
     ? Bond.None
     : findRightBond(morpheme, morphemes[index + 1], text.charCodeAt(morpheme.end));

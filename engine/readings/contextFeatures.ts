@@ -1,8 +1,9 @@
+import { BOUNDARY_CONNECTION_ID } from '../analyzer/lattice';
 import type { Morpheme } from '../analyzer/morpheme';
 import { PARTS_OF_SPEECH } from '../token';
-import { type Attachment, Bond, getLeftBond, getScript } from './attachment';
+import { type Attachment, Bond, getLeftBond, getScript, Script } from './attachment';
 
-/** The kinds of feature, in the order in which `extractFeatures` lists them. Only `Topic` repeats. */
+/** The kinds of feature, in the order in which they are extracted. Only `Topic` repeats. */
 export enum Template {
   Bias,
   Attachment,
@@ -25,17 +26,22 @@ export enum Template {
   Topic,
 }
 
+/** How much context the weights of a stem use. Most stems need little, which saves extracting the rest. */
+export enum ModelScope {
+  PriorsOnly,
+  Neighbours,
+  Sentence,
+}
+
 const HASH_MASK = 0xffffff;
 const TEMPLATE_SHIFT = 24;
 export const TOPIC_TAG = Template.Topic << TEMPLATE_SHIFT;
 /** Words within this many morphemes of the same sentence indicate the topic. */
 const TOPIC_WINDOW = 8;
 const ENDING_LENGTH = 3;
-const WHITESPACE_CONNECTION_ID = 0;
 const FULL_STOP_CONNECTION_ID = 8;
 const PREFIX_CONNECTION_ID = 560;
 const NOUN_CONNECTION_ID = 1285;
-const FIRST_KATAKANA = 0x30a1;
 
 /** The result has 24 bits, so that interpreters keep all hash arithmetic in small integers. */
 export function hashText(text: string, start: number, end: number): number {
@@ -55,12 +61,20 @@ export function getTemplate(feature: number): Template {
   return feature >> TEMPLATE_SHIFT;
 }
 
+export function getScope(feature: number): ModelScope {
+  return getTemplate(feature) < Template.SentenceEnding ? ModelScope.Neighbours : ModelScope.Sentence;
+}
+
 function isSentenceBoundary({ connectionId }: Morpheme): boolean {
-  return connectionId === FULL_STOP_CONNECTION_ID || connectionId === WHITESPACE_CONNECTION_ID;
+  return connectionId === FULL_STOP_CONNECTION_ID || connectionId === BOUNDARY_CONNECTION_ID;
 }
 
 function isContentWord(text: string, { start, ruby, connectionId }: Morpheme): boolean {
-  return ruby.length > 0 || connectionId === NOUN_CONNECTION_ID || text.charCodeAt(start) >= FIRST_KATAKANA;
+  return (
+    ruby.length > 0 ||
+    connectionId === NOUN_CONNECTION_ID ||
+    getScript(text.charCodeAt(start)) === Script.Katakana
+  );
 }
 
 /** Adds a topic feature for each kanji of a run, the last first, and one for the whole run. */
@@ -101,8 +115,8 @@ function addTopicFeatures(
   return nearestContent;
 }
 
-/** Returns the context of the morpheme at `index` of the sentence `text` as hashes tagged with their template. */
-export function extractFeatures(
+/** Returns the neighbours of the morpheme at `index` of the sentence `text` as hashes tagged with their template. */
+export function extractNeighbourFeatures(
   text: string,
   morphemes: readonly Morpheme[],
   index: number,
@@ -130,21 +144,34 @@ export function extractFeatures(
     hashText(text, previousStart, start),
     hashText(text, hasTwoPrevious ? morphemes[index - 2].start : previousStart, start),
     (next === null ? 0 : next.connectionId) ^ suffixSalt,
-    getScript(nextCode) ^ suffixSalt,
+    // Okurigana marks the next word as native, which takes お rather than ご.
+    ((getScript(nextCode) << 4) | getScript(text.charCodeAt(nextEnd - 1))) ^ suffixSalt,
     nextCode ^ suffixSalt,
     hashText(text, start, nextEnd) ^ suffixSalt,
     hashText(text, end, next !== null && nextEnd < text.length ? nextEnd + 1 : nextEnd),
     hashText(text, end, nextEnd) ^
       (index + 2 < morphemes.length ? PARTS_OF_SPEECH.indexOf(morphemes[index + 2].wordClass.pos) << 16 : 0),
-    // The last characters of a sentence tell formal writing (である。) from speech (だよ。).
-    hashText(text, Math.max(0, text.length - ENDING_LENGTH), text.length),
-    0,
-    0,
   ];
-  features[Template.PreviousContent] = addTopicFeatures(text, morphemes, index, -1, features);
-  features[Template.NextContent] = addTopicFeatures(text, morphemes, index, 1, features);
-  for (let template = Template.Topic - 1; template > 0; template--) {
+  for (let template = 1; template < features.length; template++) {
     features[template] |= template << TEMPLATE_SHIFT;
   }
+  return features;
+}
+
+/** Like `extractNeighbourFeatures`, for the style and topic of the sentence. */
+export function extractSentenceFeatures(
+  text: string,
+  morphemes: readonly Morpheme[],
+  index: number,
+): number[] {
+  // The last characters of a sentence tell formal writing (である。) from speech (だよ。).
+  const ending = hashText(text, Math.max(0, text.length - ENDING_LENGTH), text.length);
+  const features = [(Template.SentenceEnding << TEMPLATE_SHIFT) | ending];
+  const previousContent = addTopicFeatures(text, morphemes, index, -1, features);
+  const nextContent = addTopicFeatures(text, morphemes, index, 1, features);
+  features.push(
+    (Template.PreviousContent << TEMPLATE_SHIFT) | previousContent,
+    (Template.NextContent << TEMPLATE_SHIFT) | nextContent,
+  );
   return features;
 }

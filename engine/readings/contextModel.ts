@@ -1,7 +1,12 @@
 import { CANDIDATE_LENGTH, type Lexicon } from '../analyzer/lexiconFormat';
 import type { Morpheme, MorphemeDecoder, MorphemeReading } from '../analyzer/morpheme';
 import { getAttachment } from './attachment';
-import { computeFeatureKey, extractFeatures } from './contextFeatures';
+import {
+  computeFeatureKey,
+  extractNeighbourFeatures,
+  extractSentenceFeatures,
+  ModelScope,
+} from './contextFeatures';
 
 /** Scores are log-odds multiplied by this factor. */
 export const WEIGHT_SCALE = 64;
@@ -31,7 +36,7 @@ export function createReadingSelector(
       for (
         let slot = getFirstSlot(key, tableLength);
         contextWeights[slot] !== 0;
-        slot = (slot + 2) % tableLength
+        slot = (slot + 2) & (tableLength - 1)
       ) {
         if (contextWeights[slot] === key) {
           const weightAndLabel = contextWeights[slot + 1];
@@ -49,16 +54,23 @@ export function createReadingSelector(
     listOffset: number,
   ): number[] {
     const attachment = getAttachment(text, morphemes, index);
-    const firstOffset = listOffset + 2;
-    const endOffset = firstOffset + candidateLists[listOffset + 1] * CANDIDATE_LENGTH;
+    const firstOffset = listOffset + 3;
+    const endOffset = firstOffset + candidateLists[listOffset + 2] * CANDIDATE_LENGTH;
     for (let offset = firstOffset; offset < endOffset; offset += CANDIDATE_LENGTH) {
       scoresByLabel[candidateLists[offset + 2] & LABEL_MASK] =
         priorScores[candidateLists[offset + 1] + attachment];
     }
-    if (candidateLists[listOffset] !== 0) {
-      addFeatureWeights(candidateLists[listOffset], extractFeatures(text, morphemes, index, attachment));
+    const scope = candidateLists[listOffset + 1];
+    if (scope >= ModelScope.Neighbours) {
+      addFeatureWeights(
+        candidateLists[listOffset],
+        extractNeighbourFeatures(text, morphemes, index, attachment),
+      );
     }
-    // Insertion sort: the lists are short, and Hermes does not guarantee a stable Array.prototype.sort.
+    if (scope === ModelScope.Sentence) {
+      addFeatureWeights(candidateLists[listOffset], extractSentenceFeatures(text, morphemes, index));
+    }
+    // On lists this short, an insertion sort is much faster than Array.prototype.sort.
     const ranked: number[] = [];
     for (let offset = firstOffset; offset < endOffset; offset += CANDIDATE_LENGTH) {
       let rank = ranked.length;
@@ -71,8 +83,11 @@ export function createReadingSelector(
   }
 
   function applyRanking(morpheme: Morpheme, ranked: number[]): void {
-    morpheme.wordClass = decoder.getWordClass(candidateLists[ranked[0]]);
-    morpheme.ruby = decoder.decodeRuby(candidateLists[ranked[0]], morpheme.start);
+    const bestWord = candidateLists[ranked[0]];
+    if (bestWord !== lexicon.entryWords[morpheme.entry]) {
+      morpheme.wordClass = decoder.getWordClass(bestWord);
+      morpheme.ruby = decoder.decodeRuby(bestWord, morpheme.start);
+    }
     const alternatives: MorphemeReading[] = [];
     for (let rank = 1; rank < ranked.length && alternatives.length < MAX_ALTERNATIVE_COUNT; rank++) {
       const word = candidateLists[ranked[rank]];

@@ -106,5 +106,7 @@ export function joinBrokenWords(
     return kind === 'wrap' || isInsideWord(start, end, kind, isLineBreak);
   }
 
-  return replaceMatches(mapped, /\s+/g, (gap, offset) => (shouldRemoveGap(gap, offset) ? '' : gap));
+  return replaceMatches(mapped, WHITESPACE_PATTERN, (gap, offset) =>
+    shouldRemoveGap(gap, offset) ? '' : gap,
+  );
 }

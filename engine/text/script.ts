@@ -16,7 +16,7 @@ export function isHiragana(codePoint: number): boolean {
 }
 
 /** Includes ー and half-width katakana; excludes the middle dot. */
-export function isKatakana(codePoint: number): boolean {
+function isKatakana(codePoint: number): boolean {
   return (
     (codePoint >= 0x30a1 && codePoint <= 0x30ff && codePoint !== 0x30fb) ||
     (codePoint >= 0xff66 && codePoint <= 0xff9f)

@@ -1,15 +1,19 @@
 import { CONNECTION_ID_COUNT } from '../../engine/analyzer/lexiconFormat';
-import { HONORIFIC_CONNECTION_ID } from '../../engine/readings/attachment';
+import {
+  GIVEN_NAME_CONNECTION_ID,
+  HONORIFIC_CONNECTION_ID,
+  SURNAME_CONNECTION_ID,
+} from '../../engine/readings/attachment';
 import { containsKanji } from '../../engine/text/script';
 import type { CharacterCategory, LexiconRow, LexiconSource } from './ipadic';
-import { dropRemovedWords } from './removedWords';
+import { isRemovedWord } from './removedWords';
 import { toLexiconKey } from './variantKanji';
 
 /** Keeps a word spelled with variant kanji (眞, a name) from outranking the standard spelling's own. */
 const VARIANT_SPELLING_COST = 2500;
 
-const PERSONAL_NAME_IDS = [1290, 1291];
 const HONORIFIC_DISCOUNT = 1500;
+const SUGIRU_DISCOUNT = 4000;
 
 /** Code unit ranges that IPADIC's char.def omits or assigns wrongly. */
 const CATEGORY_RANGES: [name: string, firstCode: number, lastCode: number][] = [
@@ -46,27 +50,47 @@ function adaptCategory(category: CharacterCategory, defaultCategory: CharacterCa
       // IPADIC tags unknown symbols as suru-nouns.
       return { ...defaultCategory, name: category.name, groupsRun: false, maxLength: 1 };
     default:
-      return category;
+      // Tokens do not tell kinds of proper noun apart, so fewer rows save lattice nodes at no loss.
+      return { ...category, rows: category.rows.filter(row => !/組織|人名|感動詞/.test(row.tag)) };
   }
 }
 
-/** A word before さん is a name even if it is a common noun elsewhere (平野さん). */
-function adaptConnectionCosts(connectionCosts: Int16Array): Int16Array<ArrayBuffer> {
+function adaptConnectionCosts({ connectionCosts, rows }: LexiconSource): Int16Array<ArrayBuffer> {
   const adapted = connectionCosts.slice();
-  for (const nameId of PERSONAL_NAME_IDS) {
-    adapted[HONORIFIC_CONNECTION_ID * CONNECTION_ID_COUNT + nameId] -= HONORIFIC_DISCOUNT;
-  }
+  const listIds = (isIncluded: (row: LexiconRow) => boolean): number[] => [
+    ...new Set(rows.filter(isIncluded).map(row => row.connectionId)),
+  ];
+  const applyDiscount = (leftIds: number[], rightIds: number[], discount: number): void =>
+    leftIds.forEach(leftId =>
+      rightIds.forEach(rightId => (adapted[rightId * CONNECTION_ID_COUNT + leftId] -= discount)),
+    );
+  // A word before さん is a name even if it is a common noun elsewhere (平野さん).
+  applyDiscount(
+    [SURNAME_CONNECTION_ID, GIVEN_NAME_CONNECTION_ID],
+    [HONORIFIC_CONNECTION_ID],
+    HONORIFIC_DISCOUNT,
+  );
+  // A kanji before すぎる is an adjective stem (高すぎる).
+  const adjectiveStemIds = listIds(row => row.conjugationForm === 'ガル接続');
+  applyDiscount(
+    adjectiveStemIds,
+    listIds(row => row.tag === '動詞,非自立' && /^[す過]ぎる$/.test(row.lemma)),
+    SUGIRU_DISCOUNT,
+  );
   return adapted;
 }
 
-function isUsable({ surface, reading, conjugationForm }: LexiconRow): boolean {
-  if (!containsKanji(surface)) {
-    // Latin entries would split words into letters.
-    return !/^[A-Za-z]+$|\s/.test(surface);
+function isUsable({ surface, reading, tag, conjugationType, conjugationForm }: LexiconRow): boolean {
+  // A verb without its ending (誤 for 誤る) occurs only in dialect, and would pose as half of a compound.
+  if (conjugationForm === '体言接続特殊２' && tag === '動詞,自立') {
+    return false;
   }
-  // A verb contracted to its bare kanji (誤 for 誤る) would pose as half of a compound.
-  const isBareVerbStem = conjugationForm === '体言接続特殊２' && !/[ぁ-ゖ]$/.test(surface);
-  return !isBareVerbStem && /^[ぁ-ゖー・]+$/.test(reading);
+  // Classical verbs in old kana match modern nouns and their particles (戦は).
+  if (/^(四段|上二|下二)・[ハバ]行/.test(conjugationType)) {
+    return false;
+  }
+  // Latin entries would split words into letters.
+  return containsKanji(surface) ? /^[ぁ-ゖー]+$/.test(reading) : !/^[A-Za-z]+$|\s/.test(surface);
 }
 
 /** Adapts IPADIC to the analyzer's normalized text, which keeps its whitespace. */
@@ -77,8 +101,10 @@ export function adaptIpadic(ipadic: LexiconSource): LexiconSource {
     return surface === row.surface ? row : { ...row, surface, cost, lemma: toLexiconKey(row.lemma) };
   });
   return {
-    rows: dropRemovedWords(rows.filter(isUsable)),
-    connectionCosts: adaptConnectionCosts(ipadic.connectionCosts),
+    rows: rows.filter(
+      row => isUsable(row) && !isRemovedWord(row.lemma, row.reading, row.tag, row.conjugationType),
+    ),
+    connectionCosts: adaptConnectionCosts(ipadic),
     categories: ipadic.categories.map(category => adaptCategory(category, ipadic.categories[0])),
     characterCategories: adaptCharacterCategories(ipadic),
   };

@@ -8,11 +8,10 @@ import {
 import { toKatakana } from '../../engine/text/kana';
 import { voiceReading } from './compoundShares';
 import type { EdictWord } from './edictWords';
-import { isAffix, isName, type LexiconRow } from './ipadic';
+import { isAffix, isCurated, isName, type LexiconRow, MAX_TIED_COST_GAP } from './ipadic';
 import type { ReadingEvidence } from './readingCandidates';
 
 const SHARE_BUCKET_COUNT = 5;
-const MAX_TIED_COST_GAP = 500;
 
 function describePosition(row: LexiconRow): string {
   if (row.conjugationType !== '*') {
@@ -30,7 +29,7 @@ function describePosition(row: LexiconRow): string {
 function describeSupport(entryRow: LexiconRow, candidate: LexiconRow): string {
   const source = candidate.origin.split('-')[0];
   if (candidate === entryRow) {
-    return `default-${source}`;
+    return isCurated(candidate) ? 'default-curated' : `default-${source}`;
   }
   if (source === 'attested') {
     return source;
@@ -82,27 +81,43 @@ export function describeCandidate(
 export function listPriorFeatures(traits: string, attachment: Attachment): string[] {
   const [size, position, support, usage, affixCodes, readingType, initialShare, finalShare] =
     traits.split(' ');
-  const bonds = [getLeftBond(attachment), getRightBond(attachment)];
-  const sides = bonds.map(bond => (isCompoundBond(bond) ? Bond.Word : bond)).join('');
-  const isInCompound = bonds.some(isCompoundBond);
+  const [leftBond, rightBond] = [getLeftBond(attachment), getRightBond(attachment)];
+  const isInCompound = isCompoundBond(leftBond) || isCompoundBond(rightBond);
   const isDefault = support.startsWith('default');
+  const isNamePosition = position === 'person' || position === 'name';
+  // An inflection needs a verb before it, and an honorific or a surname needs a name beside it.
+  const needsWordClass =
+    (position === 'conjugated' && rightBond === Bond.Grammatical) ||
+    (position === 'person' && (leftBond === Bond.Grammatical || rightBond === Bond.Grammatical));
   const rules = {
-    listed: support === 'default-own' && (size === 'word' || !isInCompound),
-    unboundRendaku: readingType === 'voiced' && !isDefault && usage !== 'common' && bonds[0] === Bond.None,
-    // An inflection needs a verb before it, and an honorific a name.
-    wrongWordClass:
-      /conjugated|person/.test(position) &&
-      bonds[1] === Bond.Grammatical &&
-      /attested|word|fix/.test(support),
+    curated: support === 'default-curated' && (size === 'word' || !isInCompound),
+    defaultWord: size === 'word' && isDefault,
+    commonWord: size === 'word' && usage === 'common' && !isNamePosition,
+    unboundRendaku: readingType === 'voiced' && !isDefault && usage !== 'common' && leftBond === Bond.None,
+    unboundOnReading:
+      readingType === 'on' && support === 'attested' && usage !== 'common' && attachment === 0,
+    wrongWordClass: needsWordClass && /attested|word|fix/.test(support),
   };
-  const learnedSupport = /own|corrected/.test(support) ? 'default-ipadic' : support;
   // EDICT omits names, so its evidence means something else for them.
-  const kind = /person|name/.test(position) ? `${size}-name` : size;
-  return [
+  const kind = isNamePosition ? `${size}-name` : size;
+  const features = [
     ...Object.entries(rules).flatMap(([name, applies]) => (applies ? [`rule:${name}`] : [])),
-    `support:${learnedSupport}`,
-    `support:${learnedSupport},${size},${position}`,
-    `support:${learnedSupport},${size},${position},${sides}`,
+    ...(isCompoundBond(rightBond) ? [`initial:${initialShare},${kind}`] : []),
+    ...(isCompoundBond(leftBond)
+      ? [`final:${finalShare},${kind}`, `attached:${readingType},${kind},${position}`]
+      : []),
+  ];
+  if (size === 'word') {
+    // The corpora have too few ambiguous words of several characters to learn more than this.
+    return features;
+  }
+  const sides = [leftBond, rightBond].map(bond => (isCompoundBond(bond) ? Bond.Word : bond)).join('');
+  const source = /curated|corrected/.test(support) ? 'default-ipadic' : support;
+  return [
+    ...features,
+    `support:${source}`,
+    `support:${source},${position}`,
+    `support:${source},${position},${sides}`,
     `default:${isDefault},${kind}`,
     `default:${isDefault},${kind},${attachment}`,
     `usage:${usage},${kind}`,
@@ -110,9 +125,7 @@ export function listPriorFeatures(traits: string, attachment: Attachment): strin
     `usage:${usage},${kind},${isInCompound}`,
     `affix:${affixCodes},${sides}`,
     `type:${readingType},${kind},${isInCompound}`,
-    `type:${readingType},${size},${attachment}`,
-    `type:${readingType},${size},${position},${sides}`,
-    ...(isCompoundBond(bonds[1]) ? [`initial:${initialShare},${kind}`] : []),
-    ...(isCompoundBond(bonds[0]) ? [`final:${finalShare},${kind}`] : []),
+    `type:${readingType},${attachment}`,
+    `type:${readingType},${position},${sides}`,
   ];
 }

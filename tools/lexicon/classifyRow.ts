@@ -95,7 +95,9 @@ function deriveLemmaReadingRule(row: LexiconRow, { removedLength, suffix }: Suff
 export function classifyRow(row: LexiconRow): WordClass {
   const lemmaRule = deriveSuffixRule(row.surface, row.conjugationType === '*' ? row.surface : row.lemma);
   return {
-    pos: POS_BY_TAG_PREFIX.find(([prefix]) => row.tag.startsWith(prefix))![1],
+    pos: row.origin.startsWith('own-title')
+      ? 'noun'
+      : POS_BY_TAG_PREFIX.find(([prefix]) => row.tag.startsWith(prefix))![1],
     role: findRole(row),
     // An unknown word has an empty surface here and any characters in a text.
     hasKatakana: row.surface === '' || /[ァ-ヶ]/.test(row.surface),

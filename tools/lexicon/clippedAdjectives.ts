@@ -17,29 +17,43 @@ const KANA_ROWS = [
   'らるろれ',
 ];
 
-/** Returns the spoken forms of common adjectives: 痛っ, and 痛ぇ or 痛え read いてぇ. */
-export function createClippedAdjectives(edict: EdictIndex, base: CompiledLattice): LexiconRow[] {
-  const adjectives = [...base.rowsBySurface.values()]
-    .flat()
-    .filter(
-      row =>
-        row.tag === '形容詞,自立' &&
-        row.conjugationForm === '基本形' &&
-        /[一-鿿]い$/.test(row.surface) &&
-        findEdictWord(row, edict)?.usage === 'common',
-    );
-  return adjectives.flatMap(row => {
-    const stemReading = row.reading.slice(0, -1);
-    const fusedKana = KANA_ROWS.find(kanaRow => kanaRow.includes(stemReading.at(-1)!))?.at(-1);
-    const createForm = (reading: string, ending: string): LexiconRow => ({
-      ...row,
-      lemmaReading: row.reading,
-      surface: row.surface.slice(0, -1) + ending,
-      reading: reading + (ending === 'ッ' ? 'っ' : ending),
-    });
-    const fusedForms = fusedKana
-      ? ['ぇ', 'え'].map(ending => createForm(stemReading.slice(0, -1) + fusedKana, ending))
-      : [];
-    return [createForm(stemReading, 'っ'), createForm(stemReading, 'ッ'), ...fusedForms];
+/** Keeps 眠っている a verb and 中古って a noun. */
+const GLOTTAL_FORM_COST = 4000;
+
+function createSpokenForms(row: LexiconRow): LexiconRow[] {
+  const stem = row.surface.slice(0, -1);
+  const stemReading = row.reading.slice(0, -1);
+  const createForm = (ending: string, reading: string, addedCost = 0): LexiconRow => ({
+    ...row,
+    surface: stem + ending,
+    reading,
+    lemmaReading: row.reading,
+    cost: row.cost + addedCost,
   });
+  const fusedKana =
+    /[一-鿿]$/.test(stem) && KANA_ROWS.find(kanaRow => kanaRow.includes(stemReading.at(-1)!))?.at(-1);
+  return [
+    createForm('め', `${stemReading}め`),
+    ...['っ', 'ッ'].map(ending => createForm(ending, `${stemReading}っ`, GLOTTAL_FORM_COST)),
+    ...(fusedKana ? ['ぇ', 'え'] : []).map(ending =>
+      createForm(ending, stemReading.slice(0, -1) + fusedKana + ending),
+    ),
+  ];
+}
+
+/** Returns the spoken forms of common adjectives: 厳しめ, 痛っ, and 痛ぇ or 痛え read いてぇ. */
+export function createClippedAdjectives(edict: EdictIndex, base: CompiledLattice): LexiconRow[] {
+  return (
+    [...base.rowsBySurface.values()]
+      .flat()
+      .filter(
+        row =>
+          row.tag === '形容詞,自立' &&
+          row.conjugationForm === '基本形' &&
+          findEdictWord(row, edict)?.usage === 'common',
+      )
+      .flatMap(createSpokenForms)
+      // 甘え and 高め are words already.
+      .filter(form => form.surface.endsWith('っ') || !base.rowsBySurface.has(form.surface))
+  );
 }

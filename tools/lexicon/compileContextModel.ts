@@ -1,6 +1,6 @@
 import type { Lexicon } from '../../engine/analyzer/lexiconFormat';
 import { ATTACHMENT_COUNT } from '../../engine/readings/attachment';
-import { computeFeatureKey, hashText } from '../../engine/readings/contextFeatures';
+import { computeFeatureKey, getScope, hashText, ModelScope } from '../../engine/readings/contextFeatures';
 import { getFirstSlot } from '../../engine/readings/contextModel';
 import { listPriorFeatures } from './candidateTraits';
 import { type ContextModel, sumWeights } from './modelFiles';
@@ -10,9 +10,9 @@ import type { WordEncoder } from './wordEncoder';
 
 type LabelIndexer = (stem: string, label: string) => number;
 
-const MAX_LOAD_FACTOR = 0.6;
-/** A reading with a weight this large was the right one somewhere in training. */
-const MIN_EVIDENCE_WEIGHT = 16;
+const MAX_LOAD_FACTOR = 0.5;
+/** A reading with a sentence feature of this weight was the right one in some training sentence. */
+const MIN_EVIDENCE_WEIGHT = 24;
 
 function computeStemKey(stem: string): number {
   return computeFeatureKey(0, hashText(stem, 0, stem.length));
@@ -54,18 +54,29 @@ function computePriorScores(traits: string, { priorWeights }: ContextModel): num
   );
 }
 
+function findScopes({ wordWeights }: ContextModel): Map<string, ModelScope> {
+  const scopesByStem = new Map<string, ModelScope>();
+  for (const [stemAndLabel, weights] of wordWeights) {
+    const [stem] = stemAndLabel.split(' ');
+    scopesByStem.set(stem, Math.max(scopesByStem.get(stem) ?? 0, ...[...weights.keys()].map(getScope)));
+  }
+  return scopesByStem;
+}
+
 export function compileContextModel(
   { entryRows, candidates }: Vocabulary,
   model: ContextModel,
   encoder: WordEncoder,
 ): Pick<Lexicon, 'entryCandidates' | 'candidateLists' | 'priorScores' | 'contextWeights'> {
   const getLabelIndex = createLabelIndexer();
-  const weightedStems = new Set(
-    [...model.wordWeights.keys()].map(stemAndLabel => stemAndLabel.split(' ')[0]),
-  );
+  const scopesByStem = findScopes(model);
   const learnedReadings = new Set(
     [...model.wordWeights]
-      .filter(([, weights]) => [...weights.values()].some(weight => weight >= MIN_EVIDENCE_WEIGHT))
+      .filter(([, weights]) =>
+        [...weights].some(
+          ([feature, weight]) => weight >= MIN_EVIDENCE_WEIGHT && getScope(feature) === ModelScope.Sentence,
+        ),
+      )
       .map(([stemAndLabel]) => stemAndLabel),
   );
   const distinctTraits = [...new Set(candidates.flat().map(candidate => candidate.traits))];
@@ -79,7 +90,7 @@ export function compileContextModel(
     }
     const stem = getStem(entryRows[entry].surface);
     const listOffset = candidateLists.length;
-    candidateLists.push(weightedStems.has(stem) ? computeStemKey(stem) : 0, list.length);
+    candidateLists.push(computeStemKey(stem), scopesByStem.get(stem) ?? ModelScope.PriorsOnly, list.length);
     for (const { row, label, traits, offer } of list) {
       const isOffered =
         offer === 'always' || (offer === 'ifLearned' && learnedReadings.has(`${stem} ${label}`));

@@ -111,3 +111,20 @@ export function computeCompoundShares(edict: EdictIndex, kanjiEntries: KanjiEntr
   }
   return shares;
 }
+
+/** Between 0 and about 3: how usual `reading` is for `surface` and for its outer kanji in compounds. */
+export function computeTypicality(
+  { initial, final }: CompoundShares,
+  surface: string,
+  reading: string,
+): number {
+  const findShare = (shares: Map<string, number> | undefined, isMatch: (part: string) => boolean): number =>
+    Math.max(0, ...[...(shares ?? [])].map(([part, share]) => (isMatch(part) ? share : 0)));
+  const firstShare = findShare(initial.get(surface[0]), part => startsWithPart(reading, part));
+  const lastShare = findShare(final.get(surface.at(-1)!), part => reading.endsWith(part));
+  return (
+    (initial.get(surface)?.get(reading) ?? 0) +
+    (final.get(surface)?.get(reading) ?? 0) +
+    firstShare * lastShare
+  );
+}

@@ -1,6 +1,6 @@
 import { type Lexicon, TERMINAL_LABEL } from '../../engine/analyzer/lexiconFormat';
 
-type Trie = Pick<Lexicon, 'trieLabels' | 'trieBases' | 'trieChecks'>;
+type Trie = Pick<Lexicon, 'trieLabels' | 'trieSlots'>;
 
 interface TrieNode {
   labels: number[];
@@ -10,7 +10,7 @@ interface TrieNode {
 }
 
 const MAX_SLOT_COUNT = 1 << 22;
-const FREE_SLOT = 0xffff;
+const FREE_SLOT = -1;
 
 /** Frequent characters get small labels, which keeps the children of a node close together. */
 function assignLabels(keys: string[]): Uint16Array<ArrayBuffer> {
@@ -55,11 +55,11 @@ function buildNodes(sortedKeys: string[], values: number[], labels: Uint16Array)
  * First-fit placement, widest nodes first. Bases are unique, so a slot's label identifies its parent.
  * The search restarts only when the width halves, which keeps the total work near linear.
  */
-function placeNodes(nodes: TrieNode[]): Uint16Array<ArrayBuffer> {
-  const checks = new Uint16Array(MAX_SLOT_COUNT).fill(FREE_SLOT);
+function assignBases(nodes: TrieNode[]): void {
+  const usedSlots = new Uint8Array(MAX_SLOT_COUNT);
   const usedBases = new Uint8Array(MAX_SLOT_COUNT);
   const fitsAt = (base: number, labels: number[]): boolean =>
-    usedBases[base] === 0 && labels.every(label => checks[base + label] === FREE_SLOT);
+    usedBases[base] === 0 && labels.every(label => usedSlots[base + label] === 0);
   let base = 1;
   let restartWidth = Infinity;
   for (const node of nodes.toSorted((left, right) => right.labels.length - left.labels.length)) {
@@ -73,23 +73,28 @@ function placeNodes(nodes: TrieNode[]): Uint16Array<ArrayBuffer> {
     node.base = base;
     usedBases[base] = 1;
     for (const label of node.labels) {
-      checks[base + label] = label;
+      usedSlots[base + label] = 1;
     }
   }
-  return checks.slice(0, checks.findLastIndex(check => check !== FREE_SLOT) + 1);
 }
 
 /** `sortedKeys` are unique, non-empty and in code unit order; `values` are positive. */
 export function buildDoubleArray(sortedKeys: string[], values: number[]): Trie {
   const trieLabels = assignLabels(sortedKeys);
   const nodes = buildNodes(sortedKeys, values, trieLabels);
-  const trieChecks = placeNodes(nodes);
-  const trieBases = new Int32Array(trieChecks.length);
-  trieBases[0] = nodes[0].base;
+  assignBases(nodes);
+  // The array extends past the last base by the largest label, so that no lookup is out of bounds.
+  const lastBase = nodes.reduce((maximum, node) => Math.max(maximum, node.base), 0);
+  const lastLabel = trieLabels.reduce((maximum, label) => Math.max(maximum, label));
+  const trieSlots = new Int32Array(2 * (lastBase + lastLabel + 1)).fill(FREE_SLOT);
+  trieSlots[1] = nodes[0].base;
   for (const { base, labels, targets } of nodes) {
     targets.forEach((target, index) => {
-      trieBases[base + labels[index]] = typeof target === 'number' ? -target : target.base;
+      const slotOffset = 2 * (base + labels[index]);
+      const isLeaf = typeof target === 'number';
+      trieSlots[slotOffset] = (labels[index] << 1) | Number(!isLeaf && target.labels[0] === TERMINAL_LABEL);
+      trieSlots[slotOffset + 1] = isLeaf ? -target : target.base;
     });
   }
-  return { trieLabels, trieBases, trieChecks };
+  return { trieLabels, trieSlots };
 }

@@ -16,7 +16,7 @@ const MAX_REDUNDANT_LENGTH = 4;
 const MAX_WORD_LENGTH = 10;
 const HOMOGRAPH_COST = 1500;
 /** A phrase like 時の間 or 上の方 is far more often three words. */
-const RELATIONAL_PHRASE_PATTERN = /の[間方上下中内外後前人日手目物者]$/;
+const ACCIDENTAL_PHRASE_PATTERN = /の[間方上下中内外後前人日手目物者]$/;
 
 function joinReadings(parts: LexiconRow[]): string {
   return parts.map(part => part.reading).join('');
@@ -26,6 +26,9 @@ function selectPosCode({ posCodes }: EdictWord): string | undefined {
   const supportedCodes = posCodes.filter(code => code in TAGS_BY_POS_CODE || code in PARADIGMS_BY_POS_CODE);
   if (supportedCodes[0] === 'n' && supportedCodes.includes('vs')) {
     return 'vs';
+  }
+  if (supportedCodes[0] === 'suf' && supportedCodes.includes('adj-i')) {
+    return 'adj-i';
   }
   return supportedCodes[0] ?? (posCodes.length === 1 && posCodes[0] === 'exp' ? 'n' : undefined);
 }
@@ -46,9 +49,11 @@ function describeShape({ surface, reading }: EdictWord, parts: LexiconRow[], isH
 
 function isWorthAdding(word: EdictWord, parts: LexiconRow[], shape: string): boolean {
   const isExpression = word.posCodes[0] === 'exp';
+  if (word.usage !== 'common' && ACCIDENTAL_PHRASE_PATTERN.test(word.surface)) {
+    return false;
+  }
   if (shape === 'phrase') {
-    const isAccidental = word.usage !== 'common' && RELATIONAL_PHRASE_PATTERN.test(word.surface);
-    return !isExpression && !isAccidental && word.reading !== joinReadings(parts);
+    return !isExpression && word.reading !== joinReadings(parts);
   }
   if (shape === 'redundant') {
     return (
@@ -60,12 +65,12 @@ function isWorthAdding(word: EdictWord, parts: LexiconRow[], shape: string): boo
   return shape !== 'homograph' || word.usage !== 'rare';
 }
 
-/** Keeps an uncommon verb from becoming the default of a form that it shares with an IPADIC verb. */
-function yieldToHomographs(row: LexiconRow, base: CompiledLattice): LexiconRow {
+/** Keeps an added verb from becoming the default of a form that it shares with an IPADIC verb. */
+function yieldToHomographs(row: LexiconRow, margin: number, base: CompiledLattice): LexiconRow {
   const homographs = (base.rowsBySurface.get(row.surface) ?? []).filter(
     other => other.conjugationType !== '*',
   );
-  return { ...row, cost: Math.max(row.cost, ...homographs.map(other => other.cost + HOMOGRAPH_COST)) };
+  return { ...row, cost: Math.max(row.cost, ...homographs.map(other => other.cost + margin)) };
 }
 
 function createConjugatedRows(
@@ -94,14 +99,26 @@ function createConjugatedRows(
     maxCost,
     outranks: 'parts',
   });
-  return usage === 'common' ? rows : rows.map(row => yieldToHomographs(row, base));
+  return rows.map(row => yieldToHomographs(row, usage === 'common' ? 0 : HOMOGRAPH_COST, base));
 }
 
 /** IPADIC prices some of its own compounds (運転手, 単行本) above their parts. */
-function repriceCompound(row: LexiconRow, factory: RowFactory): LexiconRow[] {
-  const isCompound = row.tag.startsWith('名詞') && /^[^ぁ-ゖ]{2}./.test(row.surface);
+function repriceCompound(row: LexiconRow, isCommon: boolean, factory: RowFactory): LexiconRow[] {
+  const isCompound =
+    row.tag.startsWith('名詞') && (isCommon ? row.surface.length > 1 : /^[^ぁ-ゖ]{2}./.test(row.surface));
   const cost = isCompound ? factory.priceAgainstParts(row) : row.cost;
   return cost < row.cost ? [{ ...row, cost }] : [];
+}
+
+/** Lower is likelier: by usage, then the reading of the `parts` with as much rendaku as EDICT allows. */
+function rankWord({ usage, reading, senseCount }: EdictWord, parts: LexiconRow[]): number {
+  const removeVoicing = (kana: string): string => kana.normalize('NFD').replace(/[\u3099\u309a]/g, '');
+  const voicedCount = reading.normalize('NFD').length - reading.length;
+  const followsParts = removeVoicing(reading) === removeVoicing(joinReadings(parts));
+  const isFormal = /にっぽん|.どんぶり$/.test(reading);
+  return (
+    100 * USAGES.indexOf(usage) + (isFormal ? 30 : 0) - (followsParts ? 10 + voicedCount : 0) - senseCount
+  );
 }
 
 /** `words` share a surface. Only the likeliest gets a row; the others become its candidates. */
@@ -118,14 +135,14 @@ function createUninflectedRows(
     .filter(row => !isName(row) && (isAffixWord || !isAffix(row)))
     .sort((left, right) => left.cost - right.cost);
   if (knownRow !== undefined) {
-    return repriceCompound(knownRow, factory);
+    return repriceCompound(
+      knownRow,
+      words.some(word => word.usage === 'common'),
+      factory,
+    );
   }
   const parts = factory.split(surface);
-  const rankWord = ({ usage, senseCount, reading, posCodes }: EdictWord): number =>
-    100 * USAGES.indexOf(usage) -
-    (reading === joinReadings(parts) ? 10 : 0) -
-    (posCodes[0] === 'int' ? 0 : senseCount);
-  const [word] = words.toSorted((left, right) => rankWord(left) - rankWord(right));
+  const [word] = words.toSorted((left, right) => rankWord(left, parts) - rankWord(right, parts));
   const { reading, usage } = word;
   const shape = describeShape(word, parts, homographs.length > 0);
   // Without its own row, 竜田揚げ would be read as 竜田揚 (たつたあげ) and a stray げ.

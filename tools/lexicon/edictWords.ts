@@ -5,6 +5,7 @@ import { type EdictEntry, readEdictEntries } from '../edrdg/edict';
 import { classifyRow } from './classifyRow';
 import { groupBy } from './groupBy';
 import type { LexiconRow } from './ipadic';
+import { isRemovedWord } from './removedWords';
 import { toLexiconKey } from './variantKanji';
 
 export const USAGES = ['common', 'ordinary', 'usuallyKana', 'rare'] as const;
@@ -57,12 +58,18 @@ export function readEdictIndex(): EdictIndex {
       senseCount: entry.senses.length,
     }))
     .filter(word => /^[ぁ-ゖー]+$/.test(word.reading) && /^[ぁ-ゖァ-ヺー々〆一-鿿]+$/.test(word.surface));
-  const index = groupBy(words, word => word.surface);
+  const index = groupBy(
+    words.filter(word => !isRemovedWord(word.surface, word.reading)),
+    word => word.surface,
+  );
   index.forEach(respellLongVowels);
   return index;
 }
 
 export function findEdictWord(row: LexiconRow, edict: EdictIndex): EdictWord | undefined {
+  if (row.conjugationType === '*') {
+    return edict.get(row.surface)?.find(word => word.reading === row.reading);
+  }
   const { lemmaRule, lemmaReadingRule } = classifyRow(row);
   const lemmaReading = applySuffixRule(row.reading, lemmaReadingRule);
   return edict.get(applySuffixRule(row.surface, lemmaRule))?.find(word => word.reading === lemmaReading);

@@ -1,11 +1,13 @@
 import type { CompiledLattice } from './compileLattice';
 import { readDataLines } from './dataFiles';
-import { isAffix, isName, type LexiconRow } from './ipadic';
+import { isAffix, isCurated, isName, type LexiconRow } from './ipadic';
 import type { NewWord, RowFactory } from './rowFactory';
 import { toLexiconKey } from './variantKanji';
 
-/** Reads a file of space-separated `surface=reading` items, grouped under `[posCode cost]` headings. */
-export function readListedWords(path: string, source: string): NewWord[] {
+const SINGLE_KANJI_NAME_COST = 1500;
+
+/** Reads a file of space-separated `surface=reading` items, grouped under `[posCode cost source?]` headings. */
+export function readListedWords(path: string): NewWord[] {
   const words: NewWord[] = [];
   let heading: string[] = [];
   for (const line of readDataLines(path)) {
@@ -13,7 +15,7 @@ export function readListedWords(path: string, source: string): NewWord[] {
       heading = line.slice(1, -1).split(' ');
       continue;
     }
-    const [posCode, cost] = heading;
+    const [posCode, cost, source = 'own'] = heading;
     for (const [surface, reading] of line.split(' ').map(item => item.split('='))) {
       const origin = `${source}-${posCode}-${Math.min(surface.length, 4)}`;
       words.push({
@@ -39,7 +41,7 @@ export function createPreferredRows(word: NewWord, base: CompiledLattice, factor
     );
     const copies = rivals.map(rival => {
       if (row.conjugationType !== '*') {
-        return { ...row, cost: rival.cost - 1 };
+        return { ...row, cost: Math.min(rival.cost - 1, word.maxCost) };
       }
       // A lone kanji keeps IPADIC's cost, because a lower one would change the segmentation of compounds.
       const cost = row.surface.length === 1 ? rival.cost - 1 : Math.min(rival.cost - 1, row.cost);
@@ -51,16 +53,27 @@ export function createPreferredRows(word: NewWord, base: CompiledLattice, factor
   });
 }
 
-/** A known short name changes its reading but not its cost, so it competes with ordinary words as before. */
+/** Returns the row of a new name, or copies of its known rows with its reading. */
 export function createNameRows(name: NewWord, base: CompiledLattice, factory: RowFactory): LexiconRow[] {
+  const { surface, origin } = name;
   // Two-kanji names are so many that beating their parts would turn ordinary affix pairs into names.
-  const isDistinctive = name.surface.length > 2 || /[市区]$/.test(name.surface);
-  const [row] = factory.createRows({ ...name, outranks: isDistinctive ? 'parts' : 'nothing' });
-  const knownNames = (base.rowsBySurface.get(row.surface) ?? []).filter(isName);
-  if (knownNames.length === 0 || row.surface.length > 2) {
-    return [{ ...row, cost: Math.min(row.cost, ...knownNames.map(known => known.cost - 1)) }];
-  }
-  return knownNames
-    .filter(known => known.tag === row.tag || !/人名|地域/.test(known.tag))
-    .map(known => ({ ...known, reading: row.reading, cost: known.cost - 1, origin: 'corrected' }));
+  const isDistinctive =
+    surface.length > 2 || /.[市区]$/.test(surface) || (surface.length > 1 && origin.startsWith('wellKnown'));
+  const maxCost = name.maxCost + (surface.length === 1 ? SINGLE_KANJI_NAME_COST : 0);
+  const [row] = factory.createRows({ ...name, maxCost, outranks: isDistinctive ? 'parts' : 'nothing' });
+  const homographs = base.rowsBySurface.get(surface) ?? [];
+  const copies = homographs
+    .filter(
+      known => known.tag === row.tag || (isDistinctive && isName(known) && !/人名|地域/.test(known.tag)),
+    )
+    .map(known => ({
+      ...known,
+      reading: row.reading,
+      cost: known.cost - 1,
+      origin: isCurated(row) ? origin : 'corrected',
+    }));
+  const isAlsoWord = surface.length > 1 && !homographs.every(isName);
+  return copies.length === 0 || (!isAlsoWord && (isDistinctive || isCurated(row)))
+    ? [row, ...copies]
+    : copies;
 }

@@ -23,6 +23,8 @@ export interface Candidate {
   label: string;
   /** See `describeCandidate`. */
   traits: string;
+  /** Whether EDICT marks the reading as common. */
+  isCommon: boolean;
   /** Whether a token lists this as an alternative reading. `ifLearned` needs evidence from training. */
   offer: 'always' | 'ifLearned' | 'never';
 }
@@ -38,7 +40,11 @@ export function getStem(surface: string): string {
 }
 
 function canSubstitute(entryRow: LexiconRow, row: LexiconRow): boolean {
-  if (isName(row) && !isName(entryRow)) {
+  // 研い takes で as 研ぐ and て as 研く, so the text already tells them apart.
+  const takesOtherEnding =
+    row.conjugationType.includes('ガ行') !== entryRow.conjugationType.includes('ガ行') &&
+    row.conjugationForm === '連用タ接続';
+  if (takesOtherEnding || (isName(row) && !isName(entryRow))) {
     return false;
   }
   return (
@@ -118,6 +124,7 @@ export function listCandidates(entryRow: LexiconRow, evidence: ReadingEvidence):
       ruby,
       label: ruby.map(span => span.reading).join(''),
       traits: describeCandidate(entryRow, row, word, evidence),
+      isCommon: word?.usage === 'common',
       offer: assessOffer(entryRow, row, word),
     };
   });

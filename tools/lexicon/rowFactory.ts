@@ -49,6 +49,7 @@ export const TAGS_BY_POS_CODE: Record<string, string> = {
   person: '名詞,固有名詞,人名,一般',
   surname: '名詞,固有名詞,人名,姓',
   given: '名詞,固有名詞,人名,名',
+  title: '名詞,接尾,人名',
   place: '名詞,固有名詞,地域,一般',
 };
 
@@ -69,10 +70,10 @@ export const PARADIGMS_BY_POS_CODE: Record<string, string> = {
 
 /** How much cheaper a new word is than its parts, so that it also wins between other neighbours. */
 const COMPOUND_DISCOUNT = 700;
-const MIN_COST = 1000;
+const MIN_COST = 1500;
 export const PROHIBITIVE_COST = 100_000;
-/** Connection ids of the usual neighbours of a noun: the text boundary, は, の and を. */
-const NOUN_NEIGHBOUR_IDS = [0, 261, 368, 156];
+/** Connection ids of the usual neighbours of a noun: the text boundary, は, の, を and です. */
+const NOUN_NEIGHBOUR_IDS = [0, 261, 368, 156, 460];
 
 /** Returns a factory of rows that are priced against the words of `base`. */
 export function createRowFactory(base: CompiledLattice): RowFactory {
@@ -93,7 +94,7 @@ export function createRowFactory(base: CompiledLattice): RowFactory {
     const parts = listRows(endNode);
     const [firstId, lastId] = [parts[0].connectionId, parts.at(-1)!.connectionId];
     const partsCost = endNode.pathCost - getConnectionCost(0, firstId) - getConnectionCost(lastId, 0);
-    const neighbourIds = tag.startsWith('名詞') ? NOUN_NEIGHBOUR_IDS : [0];
+    const neighbourIds = tag.startsWith('名詞') && parts.length > 1 ? NOUN_NEIGHBOUR_IDS : [0];
     const leftMargins = neighbourIds.map(
       id => getConnectionCost(id, firstId) - getConnectionCost(id, connectionId),
     );
@@ -107,7 +108,7 @@ export function createRowFactory(base: CompiledLattice): RowFactory {
   }
 
   function computeCost({ surface, reading, maxCost, outranks }: NewWord, template: LexiconRow): number {
-    if (outranks === 'nothing') {
+    if (outranks === 'nothing' || surface.length === 1) {
       return maxCost;
     }
     const endNode = findPathWithout(surface, row => outranks === 'parts' || row.reading === reading);

@@ -3,15 +3,16 @@ import { adaptIpadic } from './adaptIpadic';
 import { createClippedAdjectives } from './clippedAdjectives';
 import { type CompiledLattice, compileLattice } from './compileLattice';
 import { computeCompoundShares } from './compoundShares';
-import { correctDefaultReadings } from './defaultReadings';
+import { correctIpadic } from './correctIpadic';
 import { createEdictRows } from './edictRows';
 import { readEdictIndex } from './edictWords';
+import { demoteHalfKanaSpelling } from './halfKanaSpellings';
 import { readIpadic } from './ipadic';
 import { createNameRows, createPreferredRows, readListedWords } from './listedWords';
 import { type Candidate, listCandidates, type ReadingEvidence } from './readingCandidates';
-import { dropRemovedWords } from './removedWords';
 import { createRowFactory, type NewWord } from './rowFactory';
 
+const OWN_WORD_PATHS = ['lexicon/words.txt', 'lexicon/default-readings.txt'];
 export const NAMES_PATH = 'lexicon/names.txt.gz';
 
 /** All words of the lexicon before learned weights apply, and what is known of their readings. */
@@ -20,18 +21,25 @@ export interface Vocabulary extends CompiledLattice, ReadingEvidence {
   candidates: Candidate[][];
 }
 
-export function buildVocabulary(names: NewWord[] = readListedWords(NAMES_PATH, 'enamdict')): Vocabulary {
+export function buildVocabulary(names: NewWord[] = readListedWords(NAMES_PATH)): Vocabulary {
   const edict = readEdictIndex();
-  const ipadic = correctDefaultReadings(adaptIpadic(readIpadic()), edict);
+  const kanjiEntries = readKanjiEntries();
+  const compoundShares = computeCompoundShares(edict, kanjiEntries);
+  const ipadic = correctIpadic(adaptIpadic(readIpadic()), edict, compoundShares);
   const base = compileLattice(ipadic);
   const factory = createRowFactory(base);
-  const kanjiEntries = readKanjiEntries();
 
-  const ownWords = readListedWords('lexicon/words.txt', 'own');
-  const ownLemmas = new Set(ownWords.map(word => word.surface));
-  const nameSurfaces = new Set(names.filter(name => name.posCode !== 'place').map(name => name.surface));
+  const ownWords = OWN_WORD_PATHS.flatMap(readListedWords);
+  const ownSurfaces = new Set(ownWords.map(word => word.surface));
+  const nameSurfaces = new Set(
+    names
+      .filter(
+        name => name.origin.startsWith('wellKnown') && name.surface.length > 1 && name.posCode !== 'given',
+      )
+      .map(name => name.surface),
+  );
   const importedRows = [
-    // A well-known personal name (中原 なかはら) outranks an uncommon word with its spelling.
+    // A well-known name (上田 うえだ) outranks an uncommon word with its spelling.
     ...createEdictRows(edict, base, factory).filter(
       row => row.origin.startsWith('edict-common') || !nameSurfaces.has(row.surface),
     ),
@@ -41,13 +49,13 @@ export function buildVocabulary(names: NewWord[] = readListedWords(NAMES_PATH, '
   const rows = [
     ...ipadic.rows,
     ...ownWords.flatMap(word => createPreferredRows(word, base, factory)),
-    ...dropRemovedWords(importedRows).filter(row => !ownLemmas.has(row.lemma)),
+    ...importedRows.filter(row => row.conjugationType !== '*' || !ownSurfaces.has(row.surface)),
   ];
   const evidence = {
-    ...compileLattice({ ...ipadic, rows }),
+    ...compileLattice({ ...ipadic, rows: rows.map(row => demoteHalfKanaSpelling(row, base)) }),
     edict,
     kanji: new Map(kanjiEntries.map(entry => [entry.literal, entry])),
-    compoundShares: computeCompoundShares(edict, kanjiEntries),
+    compoundShares,
   };
   return { ...evidence, candidates: evidence.entryRows.map(row => listCandidates(row, evidence)) };
 }
