@@ -99,3 +99,7 @@ function findClusterErrors(text: string, cluster: Cluster): GoldSpan[] {
 export function findMisreadSpans(text: string, gold: GoldSpan[], predicted: readonly RubySpan[]): GoldSpan[] {
   return buildClusters(gold, predicted).flatMap(cluster => findClusterErrors(text, cluster));
 }
+
+export function formatErrorRate(errorCount: number, spanCount: number): string {
+  return `${((100 * errorCount) / spanCount).toFixed(2)}%`;
+}

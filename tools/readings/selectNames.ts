@@ -47,7 +47,9 @@ const LANDMARK_PATTERN =
 const MIN_NEW_PLACE_WEIGHT = 5;
 const MIN_WEIGHT = 2;
 const CORRECTION_RATIO = 2;
-const MIN_WELL_KNOWN_WEIGHT = 10;
+/** A city or ward, or the name of several people. */
+const WELL_KNOWN_WEIGHTS: Record<string, number> = { place: 25, surname: 5, given: 6 };
+const WELL_KNOWN_COST = 8000;
 /** Suffixes whose reading differs from name to name, so that the context model cannot be left to pick it. */
 const VARIABLE_SUFFIX_PATTERN = /..[町村島山寺]$/;
 
@@ -93,47 +95,41 @@ function listUses(name: Name, namesBySurface: Map<string, Name[]>): Use[] {
   return uses;
 }
 
-function toNewWord({ surface, reading }: Pick<Name, 'surface' | 'reading'>, posCode: string): NewWord {
-  return {
-    surface,
-    reading,
-    posCode,
-    origin: 'enamdict',
-    maxCost: COSTS_BY_POS_CODE[posCode],
-    outranks: 'parts',
-  };
+function toNewWord(
+  { surface, reading }: Pick<Name, 'surface' | 'reading'>,
+  posCode: string,
+  origin = 'enamdict',
+): NewWord {
+  const maxCost = origin === 'wellKnown' ? WELL_KNOWN_COST : COSTS_BY_POS_CODE[posCode];
+  return { surface, reading, posCode, origin, maxCost, outranks: 'parts' };
 }
 
-/** `uses` share a surface and a kind. Returns their usual reading if `vocabulary` lacks or contradicts it. */
+/** `uses` share a surface and a kind. Returns their usual reading if it is well known, new or a correction. */
 function selectUsualReading(uses: Use[], vocabulary: Vocabulary): NewWord[] {
   const { surface, posCode } = uses[0];
   const weights = new Map<string, number>();
   uses.forEach(use => weights.set(use.reading, (weights.get(use.reading) ?? 0) + use.weight));
-  const [[reading, weight]] = [...weights].sort((left, right) => right[1] - left[1]);
+  const [[reading, weight], [, runnerUpWeight] = ['', 0]] = [...weights].sort(
+    (left, right) => right[1] - left[1],
+  );
   const rows = (vocabulary.rowsBySurface.get(surface) ?? []).toSorted(
     (left, right) => left.cost - right.cost,
   );
+  if (weight >= WELL_KNOWN_WEIGHTS[posCode] && weight >= CORRECTION_RATIO * runnerUpWeight) {
+    return [toNewWord({ surface, reading }, posCode, 'wellKnown')];
+  }
   const word = toNewWord({ surface, reading }, posCode);
   if (rows.length === 0) {
     return surface.length > 1 && weight >= (posCode === 'place' ? MIN_NEW_PLACE_WEIGHT : 1) ? [word] : [];
   }
-  const isWellKnown = weight >= MIN_WELL_KNOWN_WEIGHT;
-  const rivals = rows.filter(
-    row =>
-      row.tag === TAGS_BY_POS_CODE[posCode] || (isWellKnown && isName(row) && !/人名|地域/.test(row.tag)),
-  );
-  const isCorrection = [...groupBy(rivals, row => row.tag).values()].some(
-    ([defaultRow]) =>
-      findEdictWord(defaultRow, vocabulary.edict)?.usage !== 'common' &&
-      weight >= MIN_WEIGHT + CORRECTION_RATIO * (weights.get(defaultRow.reading) ?? 0),
-  );
-  const losesToRareWord =
-    posCode !== 'place' && rows.some(row => /^edict-(?!common)/.test(row.origin) && row.reading !== reading);
+  const defaultRow = rows.find(row => row.tag === TAGS_BY_POS_CODE[posCode]);
+  const isCorrection =
+    defaultRow !== undefined &&
+    findEdictWord(defaultRow, vocabulary.edict)?.usage !== 'common' &&
+    weight >= MIN_WEIGHT + CORRECTION_RATIO * (weights.get(defaultRow.reading) ?? 0);
   const losesToParts =
     VARIABLE_SUFFIX_PATTERN.test(surface) && rows.some(row => isName(row) && row.reading === reading);
-  return isCorrection || (isWellKnown && losesToRareWord) || (weight >= MIN_NEW_PLACE_WEIGHT && losesToParts)
-    ? [word]
-    : [];
+  return isCorrection || (weight >= MIN_NEW_PLACE_WEIGHT && losesToParts) ? [word] : [];
 }
 
 function selectWholeName(name: Name): NewWord[] {
@@ -185,10 +181,12 @@ function selectNames(names: Name[]): NewWord[] {
 
 const enamdictPath =
   process.argv[2] ?? exitWithUsageError('Usage: tsx tools/readings/selectNames.ts ENAMDICT_FILE');
-const lines = [...groupBy(selectNames(readNames(enamdictPath)), word => word.posCode)].flatMap(
-  ([posCode, words]) => [
-    `[${posCode} ${COSTS_BY_POS_CODE[posCode]}]`,
-    ...words.map(word => `${word.surface}=${word.reading}`).sort(),
-  ],
+const wordsByHeading = groupBy(
+  selectNames(readNames(enamdictPath)),
+  word => `[${word.posCode} ${word.maxCost} ${word.origin}]`,
 );
+const lines = [...wordsByHeading].flatMap(([heading, words]) => [
+  heading,
+  ...words.map(word => `${word.surface}=${word.reading}`).sort(),
+]);
 writeDataLines(NAMES_PATH, 'Selected from ENAMDICT (EDRDG) by tools/readings/selectNames.ts.', lines);

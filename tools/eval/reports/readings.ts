@@ -8,7 +8,12 @@ import { readJsonLines } from '../../jsonLines';
 import { loadAnalyzer } from '../../lexicon/loadAnalyzer';
 import { printTable } from '../../printTable';
 import { KUROMOJI_DICTIONARY_DIRECTORY, loadKuromoji } from '../../readings/loadKuromoji';
-import { findMisreadSpans, getGoldSpans, type GoldSentence } from '../../readings/scoreReadings';
+import {
+  findMisreadSpans,
+  formatErrorRate,
+  getGoldSpans,
+  type GoldSentence,
+} from '../../readings/scoreReadings';
 
 type RubyPredictor = (text: string) => RubySpan[];
 
@@ -28,7 +33,7 @@ function formatRow(name: string, sentences: GoldSentence[], predictors: RubyPred
     const errors = sentences.flatMap(sentence =>
       findMisreadSpans(sentence.text, getGoldSpans(sentence), predictRuby(sentence.text)),
     );
-    return `${((100 * errors.length) / spanCount).toFixed(2)}%`;
+    return formatErrorRate(errors.length, spanCount);
   });
   return [name, spanCount.toLocaleString('en'), ...errorRates];
 }
