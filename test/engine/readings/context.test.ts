@@ -1,0 +1,35 @@
+import { findToken, listRubyReadings } from '../analyzer/support';
+
+test.each([
+  ['日本に行く', '日本', 'にほん'],
+  ['豚骨ラーメン', '豚骨', 'とんこつ'],
+  ['令和の時代', '令和', 'れいわ'],
+  ['山手線に乗る', '山手線', 'やまのてせん'],
+  ['金子さんに会う', '金子', 'かねこ'],
+  ['このスープは辛いね。', '辛', 'から'],
+  ['別れはいつも辛いね。', '辛', 'つら'],
+  ['妹と動物園へ行った。', '行', 'い'],
+  ['水質の検査を行った。', '行', 'おこな'],
+  ['ご予約の方はこちらへ。', '方', 'かた'],
+  ['歩いた方が早い。', '方', 'ほう'],
+  ['朝の市場で野菜を買う。', '市場', 'いちば'],
+  ['海外の市場に参入する。', '市場', 'しじょう'],
+  ['昨日会社を休んだ。', '会社', 'かいしゃ'],
+  ['ゲーム会社に勤める。', '会社', 'がいしゃ'],
+  ['ケニア人の友達', '人', 'じん'],
+])('in %s, the ruby of %s ends in %s', (text, word, reading) => {
+  expect(findToken(text, word).ruby[0].reading).toMatch(new RegExp(`${reading}$`));
+});
+
+test('a sentence reads the same alone and inside a passage', () => {
+  const sentences = ['株式と為替の話をした。', '市場で魚を買った。'];
+  expect(listRubyReadings(sentences.join(''))).toEqual(sentences.flatMap(listRubyReadings));
+});
+
+test('alternative readings carry the inflection', () => {
+  expect(findToken('カレーが辛かった。', '辛').alternativeReadings).toEqual(['つらかった']);
+});
+
+test.each(['学校', '来なかった', '人間'])('%s has no alternative reading', text => {
+  expect(findToken(text, text).alternativeReadings).toEqual([]);
+});

@@ -1,0 +1,17 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { findMisreadSpans } from '../../../tools/readings/scoreReadings';
+import { parseLabelledText } from '../../../tools/readings/trainingData';
+import { analyzer } from '../analyzer/support';
+
+const KNOWN_MISS_MARKER = '!';
+
+const lines = readFileSync(join(__dirname, 'everyday.txt'), 'utf8')
+  .split(/\r?\n/)
+  .filter(line => line !== '' && !line.startsWith('#') && !line.startsWith(KNOWN_MISS_MARKER));
+
+test.each(lines)('reads %s', line => {
+  const { text, gold } = parseLabelledText(JSON.parse(`"${line}"`));
+  const ruby = analyzer.analyze(text).flatMap(token => token.ruby);
+  expect(findMisreadSpans(text, gold, ruby)).toEqual([]);
+});
