@@ -7,7 +7,8 @@ function continuesToken(headRole: Role, lastRole: Role, role: Role): boolean {
     return role === 'suruVerb';
   }
   if (lastRole === 'teParticle') {
-    return role === 'aspectVerb' || role === 'contractedVerb';
+    // Speech drops the い of 〜ています, so an inflection can follow て directly.
+    return role === 'aspectVerb' || role === 'contractedVerb' || role === 'inflection';
   }
   if (lastRole === 'ending') {
     return false;

@@ -1,4 +1,5 @@
 import {
+  AMBIGUOUS_FLAG,
   CONNECTION_ID_COUNT,
   ENTRY_COUNT_BITS,
   type Lexicon,
@@ -67,6 +68,7 @@ function pruneNodes(head: LatticeNode, costLimit: number): LatticeNode {
 export function createPathFinder(lexicon: LatticeSections): PathFinder {
   const { trieLabels, trieSlots, connectionCosts, entryCosts } = lexicon;
   const { characterCategories, unknownWordRules } = lexicon;
+  const connectionIdMask = AMBIGUOUS_FLAG - 1;
   const entryCountMask = (1 << ENTRY_COUNT_BITS) - 1;
 
   // The state of the current search.
@@ -100,7 +102,7 @@ export function createPathFinder(lexicon: LatticeSections): PathFinder {
     let entry = entryRange >> ENTRY_COUNT_BITS;
     for (const entryEnd = entry + (entryRange & entryCountMask); entry < entryEnd; entry++) {
       const packedCost = entryCosts[entry];
-      const connectionId = packedCost & 0xffff;
+      const connectionId = packedCost & connectionIdMask;
       const rowOffset = connectionId * CONNECTION_ID_COUNT;
       let previous = predecessors;
       let pathCost = previous.pathCost + costs[rowOffset + previous.connectionId];

@@ -12,9 +12,12 @@ const SECTION_TYPES = {
   trieSlots: Int32Array,
   /** Indexed by `rightId * CONNECTION_ID_COUNT + leftId`. */
   connectionCosts: Int16Array,
-  /** By entry: `cost << 16 | connectionId`. */
+  /** By entry: `cost << 16 | connectionId`, plus `AMBIGUOUS_FLAG` if it has several readings. */
   entryCosts: Int32Array,
-  /** By entry: a word, which is `rubyOffset << WORD_CLASS_BITS | wordClassIndex`. */
+  /**
+   * By entry: a word, which is `rubyOffset << WORD_CLASS_BITS | wordClassIndex`. An ambiguous entry has
+   * the offset of its record in `candidateLists` instead, whose first candidate is its word.
+   */
   entryWords: Int32Array,
   /** Records of a span count and, per span, start, end, length and kana minus `KANA_BLOCK_START`. */
   rubyRecords: Uint8Array,
@@ -34,8 +37,6 @@ const SECTION_TYPES = {
   kanjiReadingOffsets: Int32Array,
   /** Space-separated hiragana: the reading in compounds, then the kun readings (から.い). */
   kanjiReadings: Uint16Array,
-  /** By entry: the offset of its record in `candidateLists`; 0 if it has one reading. */
-  entryCandidates: Int32Array,
   /** Records of a stem key, the stem's `ModelScope`, a count and `CANDIDATE_LENGTH` values each. */
   candidateLists: Int32Array,
   /** Records of one score per `Attachment`. */
@@ -56,11 +57,13 @@ export const CONNECTION_ID_COUNT = 1316;
 export const TERMINAL_LABEL = 1;
 /** An entry range is `firstEntry << ENTRY_COUNT_BITS | entryCount`. */
 export const ENTRY_COUNT_BITS = 5;
+export const AMBIGUOUS_FLAG = 0x8000;
 export const WORD_CLASS_BITS = 10;
 export const WORD_CLASS_LENGTH = 16;
 export const UNKNOWN_RULE_LENGTH = 4;
 /** A word, its offset in `priorScores`, and `isOffered << 8 | label`. */
 export const CANDIDATE_LENGTH = 3;
+export const CANDIDATE_HEADER_LENGTH = 3;
 export const KANA_BLOCK_START = 0x3000;
 
 export function readLexicon(buffer: ArrayBuffer): Lexicon {

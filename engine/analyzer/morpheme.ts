@@ -1,5 +1,12 @@
 import type { RubySpan, TextRange } from '../token';
-import { KANA_BLOCK_START, type Lexicon, WORD_CLASS_BITS, WORD_CLASS_LENGTH } from './lexiconFormat';
+import {
+  AMBIGUOUS_FLAG,
+  CANDIDATE_HEADER_LENGTH,
+  KANA_BLOCK_START,
+  type Lexicon,
+  WORD_CLASS_BITS,
+  WORD_CLASS_LENGTH,
+} from './lexiconFormat';
 import { decodeWordClass, type WordClass } from './wordClass';
 
 /** One way to read a morpheme. */
@@ -15,6 +22,8 @@ export interface Morpheme extends TextRange, MorphemeReading {
   /** 0 for a morpheme that a rule made. */
   entry: number;
   connectionId: number;
+  /** The offset of its record in `candidateLists`; 0 if it has one reading. */
+  candidateList: number;
   alternatives: readonly MorphemeReading[];
   isReadingGuessed: boolean;
 }
@@ -29,7 +38,7 @@ export interface MorphemeDecoder {
 export const EMPTY_LIST: readonly never[] = [];
 
 export function createMorphemeDecoder(lexicon: Lexicon): MorphemeDecoder {
-  const { entryCosts, entryWords, rubyRecords, wordClasses } = lexicon;
+  const { entryCosts, entryWords, rubyRecords, wordClasses, candidateLists } = lexicon;
   const classMask = (1 << WORD_CLASS_BITS) - 1;
   const decodedClasses = new Array<WordClass | null>(classMask + 1).fill(null);
 
@@ -60,12 +69,16 @@ export function createMorphemeDecoder(lexicon: Lexicon): MorphemeDecoder {
   }
 
   function decodeMorpheme(entry: number, start: number, end: number): Morpheme {
-    const word = entryWords[entry];
+    const packedCost = entryCosts[entry];
+    const candidateList = (packedCost & AMBIGUOUS_FLAG) === 0 ? 0 : entryWords[entry];
+    const word =
+      candidateList === 0 ? entryWords[entry] : candidateLists[candidateList + CANDIDATE_HEADER_LENGTH];
     return {
       start,
       end,
       entry,
-      connectionId: entryCosts[entry] & 0xffff,
+      connectionId: packedCost & (AMBIGUOUS_FLAG - 1),
+      candidateList,
       wordClass: getWordClass(word),
       ruby: decodeRuby(word, start),
       reading: null,

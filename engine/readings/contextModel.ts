@@ -1,4 +1,4 @@
-import { CANDIDATE_LENGTH, type Lexicon } from '../analyzer/lexiconFormat';
+import { CANDIDATE_HEADER_LENGTH, CANDIDATE_LENGTH, type Lexicon } from '../analyzer/lexiconFormat';
 import type { Morpheme, MorphemeDecoder, MorphemeReading } from '../analyzer/morpheme';
 import { getAttachment } from './attachment';
 import {
@@ -25,7 +25,7 @@ export function createReadingSelector(
   lexicon: Lexicon,
   decoder: MorphemeDecoder,
 ): (text: string, morphemes: readonly Morpheme[]) => void {
-  const { entryCandidates, candidateLists, priorScores, contextWeights } = lexicon;
+  const { candidateLists, priorScores, contextWeights } = lexicon;
   const tableLength = contextWeights.length;
   const scoresByLabel = new Int32Array(LABEL_MASK + 1);
   const getScore = (offset: number): number => scoresByLabel[candidateLists[offset + 2] & LABEL_MASK];
@@ -54,7 +54,7 @@ export function createReadingSelector(
     listOffset: number,
   ): number[] {
     const attachment = getAttachment(text, morphemes, index);
-    const firstOffset = listOffset + 3;
+    const firstOffset = listOffset + CANDIDATE_HEADER_LENGTH;
     const endOffset = firstOffset + candidateLists[listOffset + 2] * CANDIDATE_LENGTH;
     for (let offset = firstOffset; offset < endOffset; offset += CANDIDATE_LENGTH) {
       scoresByLabel[candidateLists[offset + 2] & LABEL_MASK] =
@@ -84,7 +84,7 @@ export function createReadingSelector(
 
   function applyRanking(morpheme: Morpheme, ranked: number[]): void {
     const bestWord = candidateLists[ranked[0]];
-    if (bestWord !== lexicon.entryWords[morpheme.entry]) {
+    if (ranked[0] !== morpheme.candidateList + CANDIDATE_HEADER_LENGTH) {
       morpheme.wordClass = decoder.getWordClass(bestWord);
       morpheme.ruby = decoder.decodeRuby(bestWord, morpheme.start);
     }
@@ -101,7 +101,7 @@ export function createReadingSelector(
 
   return (text, morphemes) => {
     for (let index = 0; index < morphemes.length; index++) {
-      const listOffset = entryCandidates[morphemes[index].entry];
+      const listOffset = morphemes[index].candidateList;
       if (listOffset !== 0) {
         applyRanking(morphemes[index], rankCandidates(text, morphemes, index, listOffset));
       }

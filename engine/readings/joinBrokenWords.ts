@@ -5,8 +5,8 @@ import { type MappedText, replaceMatches } from '../text/mappedText';
 import { isJapanese, isKanji } from '../text/script';
 import type { PartOfSpeech } from '../token';
 
-/** `wrap` is a line break that only the width of the page caused. */
-type GapKind = 'wrap' | 'prose' | 'list';
+/** A `layout` gap comes from the width of the page or from letter spacing, and means nothing. */
+type GapKind = 'layout' | 'prose' | 'list';
 
 const WHITESPACE_PATTERN = /\s+/g;
 const LINE_BREAK_PATTERN = /\r\n?|\n/;
@@ -18,22 +18,37 @@ const SENTENCE_PUNCTUATION_PATTERN = /[。、]/;
 const LINE_WINDOW = 80;
 const WORD_WINDOW = 10;
 const MIN_WRAPPED_LINE_LENGTH = 8;
+const MIN_COLUMN_WIDTH = 5;
 /** Line-breaking rules and half-width characters make full lines differ by about this many characters. */
 const LINE_LENGTH_TOLERANCE = 2;
 /** What a word must save to span a gap. In a list, only unknown fragments (ラー, メン) cost that much. */
 const CROSSING_COSTS = { prose: 1200, list: 14_000 };
 
+/** `linesBefore` ends with the line that the break ends; `linesAfter` starts with the next. */
+function isWrappedLine(linesBefore: string[], linesAfter: string[], isProse: boolean): boolean {
+  const [line, previousLine = ''] = linesBefore.slice(-2).reverse();
+  const neighbourLength = Math.max(linesAfter[0].length, previousLine.length);
+  const isFullLine =
+    line.length >= Math.max(MIN_WRAPPED_LINE_LENGTH, neighbourLength - LINE_LENGTH_TOLERANCE);
+  // The lines of a narrow column are too short to show particles, but they are equally long.
+  const isColumn =
+    line.length >= MIN_COLUMN_WIDTH &&
+    line.length === neighbourLength &&
+    /[ぁ-ん]/.test(line + linesAfter[0]);
+  return (
+    ((isFullLine && isProse) || isColumn) && SENTENCE_PUNCTUATION_PATTERN.test(line + linesAfter.join(''))
+  );
+}
+
 function classifyGap(text: string, start: number, end: number, isLineBreak: boolean): GapKind {
   const linesBefore = text.slice(Math.max(0, start - LINE_WINDOW), start).split(LINE_BREAK_PATTERN);
   const linesAfter = text.slice(end, end + LINE_WINDOW).split(LINE_BREAK_PATTERN);
-  const line = linesBefore[linesBefore.length - 1];
-  const isProse = PROSE_PATTERN.test(line + linesAfter[0]);
-  const neighbourLength = Math.max(linesAfter[0].length, linesBefore[linesBefore.length - 2]?.length ?? 0);
-  const isFullLine =
-    line.length >= Math.max(MIN_WRAPPED_LINE_LENGTH, neighbourLength - LINE_LENGTH_TOLERANCE);
-  const endsInSentence = SENTENCE_PUNCTUATION_PATTERN.test(line + linesAfter.join(''));
-  if (isLineBreak && isFullLine && endsInSentence && (isProse || line.length === neighbourLength)) {
-    return 'wrap';
+  const isProse = PROSE_PATTERN.test(linesBefore[linesBefore.length - 1] + linesAfter[0]);
+  const isLayout = isLineBreak
+    ? isWrappedLine(linesBefore, linesAfter, isProse)
+    : isProse && /[ぁ-ん]/.test(findSpacedLetters(text, start, end));
+  if (isLayout) {
+    return 'layout';
   }
   return isProse ? 'prose' : 'list';
 }
@@ -41,7 +56,13 @@ function classifyGap(text: string, start: number, end: number, isLineBreak: bool
 /** Whether prose reads better with `left` and `right` adjacent, although they are two words. */
 function isLinkedInProse(left: PartOfSpeech, right: PartOfSpeech, isLineBreak: boolean): boolean {
   const isFullName = left === 'properNoun' && right === 'properNoun';
-  return left === 'particle' || right === 'particle' || (!isLineBreak && (right === 'suffix' || isFullName));
+  const isQuantity = left === 'number' && right === 'suffix';
+  return (
+    isQuantity ||
+    left === 'particle' ||
+    right === 'particle' ||
+    (!isLineBreak && (right === 'suffix' || isFullName))
+  );
 }
 
 /** Returns the single characters that are spaced out around a gap (非 常 口), or ''. */
@@ -103,7 +124,7 @@ export function joinBrokenWords(
     if (kind === 'list' && isKanji(text.charCodeAt(end))) {
       return !isLineBreak && isOneWord(findSpacedLetters(text, start, end));
     }
-    return kind === 'wrap' || isInsideWord(start, end, kind, isLineBreak);
+    return kind === 'layout' || isInsideWord(start, end, kind, isLineBreak);
   }
 
   return replaceMatches(mapped, WHITESPACE_PATTERN, (gap, offset) =>

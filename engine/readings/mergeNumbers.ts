@@ -44,6 +44,7 @@ export function mergeNumbers(text: string, morphemes: readonly Morpheme[]): Morp
       end: expression.end,
       entry: 0,
       connectionId: COUNTER_CONNECTION_ID,
+      candidateList: 0,
       wordClass: NUMBER_CLASS,
       ruby: expression.ruby,
       reading: expression.reading,

@@ -8,9 +8,14 @@ import { getStem } from './readingCandidates';
 import type { Vocabulary } from './vocabulary';
 import type { WordEncoder } from './wordEncoder';
 
+interface CompiledContextModel extends Pick<Lexicon, 'candidateLists' | 'priorScores' | 'contextWeights'> {
+  /** By entry: the offset of its record in `candidateLists`, or 0. */
+  listOffsets: Int32Array;
+}
+
 type LabelIndexer = (stem: string, label: string) => number;
 
-const MAX_LOAD_FACTOR = 0.5;
+const MAX_LOAD_FACTOR = 0.65;
 /** A reading with a sentence feature of this weight was the right one in some training sentence. */
 const MIN_EVIDENCE_WEIGHT = 24;
 
@@ -67,7 +72,7 @@ export function compileContextModel(
   { entryRows, candidates }: Vocabulary,
   model: ContextModel,
   encoder: WordEncoder,
-): Pick<Lexicon, 'entryCandidates' | 'candidateLists' | 'priorScores' | 'contextWeights'> {
+): CompiledContextModel {
   const getLabelIndex = createLabelIndexer();
   const scopesByStem = findScopes(model);
   const learnedReadings = new Set(
@@ -84,7 +89,7 @@ export function compileContextModel(
 
   // Offset 0 means "no candidates", so no list starts there.
   const candidateLists = [0];
-  const entryCandidates = Int32Array.from(candidates, (list, entry) => {
+  const listOffsets = Int32Array.from(candidates, (list, entry) => {
     if (list.length === 0) {
       return 0;
     }
@@ -100,7 +105,7 @@ export function compileContextModel(
     return listOffset;
   });
   return {
-    entryCandidates,
+    listOffsets,
     candidateLists: Int32Array.from(candidateLists),
     priorScores: Int16Array.from(distinctTraits.flatMap(traits => computePriorScores(traits, model))),
     contextWeights: buildWeightTable(model, getLabelIndex),

@@ -1,4 +1,5 @@
 import {
+  AMBIGUOUS_FLAG,
   HEADER_LENGTH,
   type Lexicon,
   LEXICON_SIGNATURE,
@@ -32,16 +33,19 @@ export function createLexiconCompiler(
   const { sections, entryRows } = vocabulary;
   const encoder = createWordEncoder();
   const entryWords = Int32Array.from(entryRows, encoder.encodeWord);
-  return (costWeights, model) =>
-    serializeLexicon({
+  return (costWeights, model) => {
+    const { listOffsets, ...modelSections } = compileContextModel(vocabulary, model, encoder);
+    const entryCosts = sections.entryCosts.map((packedCost, entry) => {
+      const learnedCost = sumWeights(costWeights, listCostFeatures(entryRows[entry]));
+      return (packedCost + (learnedCost << 16)) | (listOffsets[entry] === 0 ? 0 : AMBIGUOUS_FLAG);
+    });
+    return serializeLexicon({
       ...sections,
-      entryCosts: sections.entryCosts.map(
-        (packedCost, entry) =>
-          packedCost + (sumWeights(costWeights, listCostFeatures(entryRows[entry])) << 16),
-      ),
-      entryWords,
-      ...compileContextModel(vocabulary, model, encoder),
+      entryCosts,
+      entryWords: entryWords.map((word, entry) => listOffsets[entry] || word),
+      ...modelSections,
       ...encoder.buildSections(),
       ...compileKanji(vocabulary),
     });
+  };
 }

@@ -8,6 +8,7 @@ import { isAffix, isName, type LexiconRow, type LexiconSource, MAX_TIED_COST_GAP
 const RANKS_BY_USAGE = { common: 0, ordinary: 100, usuallyKana: 100.5, rare: 200 };
 const UNTIED_RANK = 10;
 const COMMON_WORD_NAME_COST = 2500;
+const VOLITIONAL_DISCOUNT = 3000;
 const ADVERBIAL_NOUN = { tag: '名詞,副詞可能', connectionId: 1314 };
 
 /** `rows` share a surface and a connection id. Returns a cheaper row if EDICT prefers another reading. */
@@ -60,11 +61,17 @@ function demoteName(row: LexiconRow, edict: EdictIndex): LexiconRow {
   return hidesCommonWord ? { ...row, cost: row.cost + COMMON_WORD_NAME_COST } : row;
 }
 
+/** 飛び出そう is the volitional of 飛び出す far more often than 飛び出る with そう. */
+function promoteVolitional(row: LexiconRow): LexiconRow {
+  const isAffected = row.conjugationForm === '未然ウ接続' && /.出そ$/.test(row.surface);
+  return isAffected ? { ...row, cost: row.cost - VOLITIONAL_DISCOUNT } : row;
+}
+
 export function correctIpadic(
   source: LexiconSource,
   edict: EdictIndex,
   shares: CompoundShares,
 ): LexiconSource {
-  const rows = source.rows.map(row => demoteName(tagAdverbialNoun(row, edict), edict));
+  const rows = source.rows.map(row => promoteVolitional(demoteName(tagAdverbialNoun(row, edict), edict)));
   return { ...source, rows: rows.concat(listReadingCorrections(rows, edict, shares)) };
 }

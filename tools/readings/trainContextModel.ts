@@ -18,7 +18,7 @@ const OWN_SENTENCE_SKEW = 0.3;
 const CONFIDENT_PROBABILITY = 0.8;
 /** With fewer sentences against its default reading, a stem's topic weights would be noise. */
 const MIN_EXCEPTION_COUNT = 4;
-const MIN_WEIGHT = 6;
+const MIN_WEIGHT = 8;
 
 function isConfident({ outcomes }: Choice): boolean {
   const probabilities = computeProbabilities(outcomes.map(outcome => outcome.offset));

@@ -26,6 +26,12 @@ test.each(['\n', '\r\n', ' ', '　'])('%j at any offset of a sentence changes no
   }
 });
 
+test.each([5, 6, 7, 12])('a column %i characters wide reads as clean text', width => {
+  const text = '市立図書館の新しい閲覧室は二人用の机が多い。';
+  const column = text.replace(new RegExp(`.{${width}}`, 'g'), '$&\n');
+  expect(listRubyReadings(column)).toEqual(listRubyReadings(text));
+});
+
 test('a wrapped word is one token that keeps its line break', () => {
   expect(findToken('明日は図書\n館に行く。', '図')).toMatchObject({
     surface: '図書\n館',
