@@ -34,8 +34,7 @@ export const NOTICES: Notice[] = [
   {
     id: 'corpora',
     title: 'Training corpora',
-    credit:
-      'JSUT, Wikipedia Annotated Corpus, UD Japanese GSD, ROHAN, ITA, Aozora Bunko and the Tanaka Corpus',
+    credit: 'JSUT, Wikipedia Annotated Corpus, ROHAN, ITA and the Tanaka Corpus',
     license: 'CC BY-SA 4.0, CC BY 2.0 FR and public domain',
     paths: ['assets/licenses/Corpora.txt'],
   },
