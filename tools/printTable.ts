@@ -6,3 +6,7 @@ export function printTable(title: string, header: string[], rows: string[][]): v
   const separator = widths.map(width => '-'.repeat(width));
   console.log(`\n${title}\n\n${[header, separator, ...rows].map(formatRow).join('\n')}`);
 }
+
+export function formatPercentage(rate: number, digitCount: number): string {
+  return `${(100 * rate).toFixed(digitCount)}%`;
+}

@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { PROSE } from '../../../tools/bench/prose';
 import { LEXICON_PATH, PROJECT_ROOT } from '../../../tools/paths';
 import { analyzer } from './support';
 
@@ -17,7 +18,7 @@ const HERMES_DIRECTORIES: Record<string, string> = {
 const hermesDirectory = HERMES_DIRECTORIES[`${process.platform}-${process.arch}`];
 
 const TEXTS = [
-  readFileSync(join(PROJECT_ROOT, 'tools/bench/analyzer/prose.txt'), 'utf8'),
+  PROSE,
   '\ufeffｶﾞｲﾄﾞと⽇本語の図書\r\n館へ行った😀😀。',
   '學校で𠮟られた。長ーい話が\u3099續く。燦鱲',
   '非 常 口\n2026年4月1日に２人で1,200円、三分の一',

@@ -9,7 +9,7 @@ import { createPrinter } from '../../layout/pages/typesetting';
 import { scoreLayout, type LayoutCase } from '../../layout/scoreLayout';
 import { getSelectedText } from '../../layout/selectedText';
 import { loadAnalyzer } from '../../lexicon/loadAnalyzer';
-import { printTable } from '../../printTable';
+import { formatPercentage, printTable } from '../../printTable';
 
 const FIRST_SEED = 1000;
 const PAGES_PER_KIND = 100;
@@ -30,10 +30,6 @@ const MISREADINGS = [
   '夕タ',
   '二ニ',
 ];
-
-function formatPercentage(rate: number, digitCount: number): string {
-  return `${(100 * rate).toFixed(digitCount)}%`;
-}
 
 function printLayoutScores(title: string, cases: LayoutCase[], scoreText: TextScorer): void {
   const formatRow = (name: string, rowCases: LayoutCase[]): string[] => {

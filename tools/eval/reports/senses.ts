@@ -4,7 +4,7 @@ import type { LabelledWord } from '../../dictionary/labelledWord';
 import { readJsonLines } from '../../jsonLines';
 import { groupBy } from '../../lexicon/groupBy';
 import { createPredictor } from '../../predict/tasks/senses';
-import { printTable } from '../../printTable';
+import { formatPercentage, printTable } from '../../printTable';
 
 function getEntryKey({ headword, reading }: LabelledWord): string {
   return `${headword} ${reading}`;
@@ -39,7 +39,7 @@ export async function printReport(dataDirectory: string): Promise<void> {
     ['Method', 'Right'],
     Object.entries(methods).map(([name, isRight]) => [
       name,
-      `${((100 * words.filter(isRight).length) / words.length).toFixed(1)}%`,
+      formatPercentage(words.filter(isRight).length / words.length, 1),
     ]),
   );
 }
