@@ -47,7 +47,7 @@ function isMisread(line: LayoutLine, base: LayoutLine): boolean {
   );
 }
 
-function annotates(line: LayoutLine, base: LayoutLine): boolean {
+function isAnnotationOf(line: LayoutLine, base: LayoutLine): boolean {
   const centerDistance = (getCenter(base.cross) - getCenter(line.cross)) / base.characterSize;
   return (
     line.direction === base.direction &&
@@ -65,7 +65,7 @@ export function findPrintedFurigana(lines: readonly LayoutLine[]): BasesByFuriga
   const basesByFurigana: BasesByFurigana = new Map();
   for (const line of lines) {
     const bases = searchLines(expandBox(line.box, 2 * line.characterSize)).filter(base =>
-      annotates(line, base),
+      isAnnotationOf(line, base),
     );
     const endPositions = [line.inline.start + line.characterSize, line.inline.end - line.characterSize];
     if (endPositions.every(position => bases.some(base => hasKanjiNear(base, position)))) {

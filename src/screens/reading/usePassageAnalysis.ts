@@ -38,12 +38,12 @@ export function usePassageAnalysis(text: string, source: PassageSource): Analysi
       }
     }
 
-    function retry(): void {
+    function retryAnalysis(): void {
       setState({ status: 'analyzing' });
       setAttemptCount(attemptCount + 1);
     }
 
-    analyzePassage().catch(() => setState({ status: 'failed', retry }));
+    analyzePassage().catch(() => setState({ status: 'failed', retry: retryAnalysis }));
     return () => {
       isMounted = false;
       clearTimeout(cacheTimer);

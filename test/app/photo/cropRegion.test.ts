@@ -11,13 +11,13 @@ const REGION = { x: 100, y: 200, width: 400, height: 300 };
 const TOUCH_RADIUS = 30;
 const MIN_LENGTH = 49.5;
 
-function drag(region, position, translation) {
+function dragRegion(region, position, translation) {
   const handle = findCropHandle(region, position, TOUCH_RADIUS);
   return handle === null ? region : dragCropRegion(region, handle, translation, IMAGE, MIN_LENGTH);
 }
 
 test('a corner moves its two sides', () => {
-  expect(drag(REGION, { x: 90, y: 210 }, { x: 40, y: -50 })).toEqual({
+  expect(dragRegion(REGION, { x: 90, y: 210 }, { x: 40, y: -50 })).toEqual({
     x: 140,
     y: 150,
     width: 360,
@@ -26,16 +26,16 @@ test('a corner moves its two sides', () => {
 });
 
 test('a side moves alone', () => {
-  expect(drag(REGION, { x: 505, y: 350 }, { x: 60, y: 70 })).toEqual({ ...REGION, width: 460 });
+  expect(dragRegion(REGION, { x: 505, y: 350 }, { x: 60, y: 70 })).toEqual({ ...REGION, width: 460 });
 });
 
 test('the interior moves the frame up to the image edge', () => {
-  expect(drag(REGION, { x: 300, y: 350 }, { x: 900, y: -20 })).toEqual({ ...REGION, x: 600, y: 180 });
+  expect(dragRegion(REGION, { x: 300, y: 350 }, { x: 900, y: -20 })).toEqual({ ...REGION, x: 600, y: 180 });
 });
 
 test('a frame smaller than its touch targets can still be moved', () => {
   const small = { x: 100, y: 100, width: 50, height: 50 };
-  expect(drag(small, { x: 125, y: 125 }, { x: 10, y: 10 })).toEqual({ ...small, x: 110, y: 110 });
+  expect(dragRegion(small, { x: 125, y: 125 }, { x: 10, y: 10 })).toEqual({ ...small, x: 110, y: 110 });
 });
 
 test('a drag that starts away from the frame has no handle', () => {
@@ -43,7 +43,7 @@ test('a drag that starts away from the frame has no handle', () => {
 });
 
 test('a corner stops at the minimum size', () => {
-  expect(drag(REGION, { x: 500, y: 500 }, { x: -900, y: -900 })).toEqual({
+  expect(dragRegion(REGION, { x: 500, y: 500 }, { x: -900, y: -900 })).toEqual({
     ...REGION,
     width: 50,
     height: 50,
@@ -57,7 +57,7 @@ test('any sequence of drags leaves whole pixels inside the image', () => {
     let region = getFullRegion(IMAGE);
     for (const [fractionX, fractionY, x, y] of drags) {
       const position = { x: region.x + region.width * fractionX, y: region.y + region.height * fractionY };
-      region = drag(region, position, { x, y });
+      region = dragRegion(region, position, { x, y });
     }
     expect(Object.values(region).every(value => Number.isInteger(value) && value >= 0)).toBe(true);
     expect(Math.min(region.width, region.height)).toBeGreaterThanOrEqual(MIN_LENGTH);
