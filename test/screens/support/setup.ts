@@ -11,3 +11,12 @@ jest.mock(
 setUpTests();
 // @gorhom/bottom-sheet passes dependency arrays, about which Reanimated warns on phones.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+// The test renderer has no native views, so the bottom sheet warns each time that it opens.
+const MISSING_NODE_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== MISSING_NODE_HANDLE_WARNING) {
+    printWarning(message, ...details);
+  }
+};
