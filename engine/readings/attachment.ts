@@ -34,6 +34,10 @@ const COMPOUNDING_PARTS_OF_SPEECH = new Set<PartOfSpeech>([
 ]);
 /** IPADIC's adverbial and formal nouns, which precede a word without joining it (昨日店で). */
 const FREE_CONNECTION_IDS = new Set([1305, 1310, 1313, 1314]);
+/** A word that ends in one of these is a time, whatever its tag (留守中犬を). */
+const TIME_SUFFIX_CODES = new Set(Array.from('中間今頃後前時', kanji => kanji.charCodeAt(0)));
+/** The other suffixes start compounds when they stand alone (前社長). */
+const TIME_NOUN_CODES = new Set(Array.from('間今頃', kanji => kanji.charCodeAt(0)));
 
 export enum Script {
   Other,
@@ -62,6 +66,10 @@ function getNounBond(neighbour: Morpheme, adjacentCode: number): Bond {
   return neighbour.end - neighbour.start === 1 && adjacentCode >= FIRST_KANJI ? Bond.Kanji : Bond.Word;
 }
 
+function isTimeWord({ start, end }: Morpheme, lastCode: number): boolean {
+  return (end - start > 1 ? TIME_SUFFIX_CODES : TIME_NOUN_CODES).has(lastCode);
+}
+
 function findLeftBond(previous: Morpheme, morpheme: Morpheme, adjacentCode: number): Bond {
   const { pos } = previous.wordClass;
   const isGivenName =
@@ -75,7 +83,8 @@ function findLeftBond(previous: Morpheme, morpheme: Morpheme, adjacentCode: numb
   if (
     !COMPOUNDING_PARTS_OF_SPEECH.has(pos) ||
     FREE_CONNECTION_IDS.has(previous.connectionId) ||
-    isPolitePrefix
+    isPolitePrefix ||
+    (!isSuffix && isTimeWord(previous, adjacentCode))
   ) {
     return isSuffix && getScript(adjacentCode) === Script.Kanji ? Bond.Grammatical : Bond.None;
   }

@@ -7,11 +7,14 @@ import {
   extractSentenceFeatures,
   ModelScope,
 } from './contextFeatures';
+import { isInFullName } from './fullNames';
 
 /** Scores are log-odds multiplied by this factor. */
 export const WEIGHT_SCALE = 64;
 
 const MAX_ALTERNATIVE_COUNT = 3;
+/** Outweighs any prior, because the model's evidence about a kanji says nothing about its reading in a name. */
+const FULL_NAME_SCORE = 100 * WEIGHT_SCALE;
 const LABEL_MASK = 0xff;
 const OFFERED_FLAG = 0x100;
 
@@ -60,7 +63,11 @@ export function createReadingSelector(
       scoresByLabel[candidateLists[offset + 2] & LABEL_MASK] =
         priorScores[candidateLists[offset + 1] + attachment];
     }
-    const scope = candidateLists[listOffset + 1];
+    const isName = isInFullName(morphemes, index);
+    if (isName) {
+      scoresByLabel[candidateLists[firstOffset + 2] & LABEL_MASK] = FULL_NAME_SCORE;
+    }
+    const scope = isName ? ModelScope.PriorsOnly : candidateLists[listOffset + 1];
     if (scope >= ModelScope.Neighbours) {
       addFeatureWeights(
         candidateLists[listOffset],

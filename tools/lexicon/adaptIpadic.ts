@@ -14,6 +14,7 @@ const VARIANT_SPELLING_COST = 2500;
 
 const HONORIFIC_DISCOUNT = 1500;
 const SUGIRU_DISCOUNT = 4000;
+const UNATTACHED_SUFFIX_COST = 3000;
 
 /** Code unit ranges that IPADIC's char.def omits or assigns wrongly. */
 const CATEGORY_RANGES: [name: string, firstCode: number, lastCode: number][] = [
@@ -76,6 +77,12 @@ function adaptConnectionCosts({ connectionCosts, rows }: LexiconSource): Int16Ar
     adjectiveStemIds,
     listIds(row => row.tag === '動詞,非自立' && /^[す過]ぎる$/.test(row.lemma)),
     SUGIRU_DISCOUNT,
+  );
+  // A kanji after an adverb is a word of its own (むしろ家に).
+  applyDiscount(
+    listIds(row => /^(副詞|接続詞|助詞,副助詞)/.test(row.tag)),
+    listIds(row => row.tag === '名詞,接尾,一般'),
+    -UNATTACHED_SUFFIX_COST,
   );
   return adapted;
 }

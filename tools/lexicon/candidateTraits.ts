@@ -89,10 +89,13 @@ export function listPriorFeatures(traits: string, attachment: Attachment): strin
   const needsWordClass =
     (position === 'conjugated' && rightBond === Bond.Grammatical) ||
     (position === 'person' && (leftBond === Bond.Grammatical || rightBond === Bond.Grammatical));
+  // A lone kanji that is tagged as a name usually is one before an honorific or a title (林さん, 林外相).
+  const precedesTitle = leftBond === Bond.None && (rightBond === Bond.Grammatical || rightBond === Bond.Word);
   const rules = {
     curated: support === 'default-curated' && (size === 'word' || !isInCompound),
     defaultWord: size === 'word' && isDefault,
     commonWord: size === 'word' && usage === 'common' && !isNamePosition,
+    defaultName: position === 'person' && isDefault && (size === 'word' || precedesTitle),
     unboundRendaku: readingType === 'voiced' && !isDefault && usage !== 'common' && leftBond === Bond.None,
     unboundOnReading:
       readingType === 'on' && support === 'attested' && usage !== 'common' && attachment === 0,
@@ -109,7 +112,13 @@ export function listPriorFeatures(traits: string, attachment: Attachment): strin
   ];
   if (size === 'word') {
     // The corpora have too few ambiguous words of several characters to learn more than this.
-    return features;
+    const largerShare = Math.max(Number(initialShare) || 0, Number(finalShare) || 0);
+    return [
+      ...features,
+      `wordSupport:${support},${kind}`,
+      `usage:${usage},${kind}`,
+      `share:${largerShare},${kind}`,
+    ];
   }
   const sides = [leftBond, rightBond].map(bond => (isCompoundBond(bond) ? Bond.Word : bond)).join('');
   const source = /curated|corrected/.test(support) ? 'default-ipadic' : support;

@@ -16,7 +16,7 @@ const MAX_REDUNDANT_LENGTH = 4;
 const MAX_WORD_LENGTH = 10;
 const HOMOGRAPH_COST = 1500;
 /** A phrase like 時の間 or 上の方 is far more often three words. */
-const ACCIDENTAL_PHRASE_PATTERN = /の[間方上下中内外後前人日手目物者]$/;
+export const ACCIDENTAL_PHRASE_PATTERN = /の[間方上下中内外後前人日手目物者]$/;
 
 function joinReadings(parts: LexiconRow[]): string {
   return parts.map(part => part.reading).join('');

@@ -1,5 +1,6 @@
 import { readKanjiEntries } from '../edrdg/kanjidic';
 import { adaptIpadic } from './adaptIpadic';
+import { demoteAffixLikeName } from './affixLikeNames';
 import { createClippedAdjectives } from './clippedAdjectives';
 import { type CompiledLattice, compileLattice } from './compileLattice';
 import { computeCompoundShares } from './compoundShares';
@@ -52,7 +53,10 @@ export function buildVocabulary(names: NewWord[] = readListedWords(NAMES_PATH)):
     ...importedRows.filter(row => row.conjugationType !== '*' || !ownSurfaces.has(row.surface)),
   ];
   const evidence = {
-    ...compileLattice({ ...ipadic, rows: rows.map(row => demoteHalfKanaSpelling(row, base)) }),
+    ...compileLattice({
+      ...ipadic,
+      rows: rows.map(row => demoteAffixLikeName(demoteHalfKanaSpelling(row, base))),
+    }),
     edict,
     kanji: new Map(kanjiEntries.map(entry => [entry.literal, entry])),
     compoundShares,

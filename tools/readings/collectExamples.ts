@@ -14,6 +14,7 @@ import {
   getTemplate,
   Template,
 } from '../../engine/readings/contextFeatures';
+import { isInFullName } from '../../engine/readings/fullNames';
 import { mergeNumbers } from '../../engine/readings/mergeNumbers';
 import { groupBy } from '../lexicon/groupBy';
 import { type Candidate, getStem } from '../lexicon/readingCandidates';
@@ -153,6 +154,8 @@ export function collectExamples(
     const { text, source } = sentence;
     const path = source === 'edict' ? splitPhrase(text) : mapPath(findBestPath(text), decodeMorpheme);
     const morphemes = mergeNumbers(text, path);
-    return morphemes.flatMap((_, index) => createExample(sentence, morphemes, index));
+    return morphemes.flatMap((_, index) =>
+      isInFullName(morphemes, index) ? [] : createExample(sentence, morphemes, index),
+    );
   });
 }

@@ -13,6 +13,8 @@ export interface Choice {
 }
 
 const EPOCH_COUNT = 10;
+/** The result is the mean over this many last epochs, which depends less on the order of the examples. */
+const AVERAGED_EPOCH_COUNT = 5;
 const LEARNING_RATE = 0.3;
 const INITIAL_SQUARED_GRADIENT = 0.1;
 
@@ -36,6 +38,7 @@ function computeGradients({ outcomes }: Choice, weights: Float64Array): number[]
 /** Fits a multinomial logistic regression with AdaGrad. `penalties` holds the L2 strength of each weight. */
 export function fitWeights(choices: Choice[], penalties: number[]): Float64Array {
   const weights = new Float64Array(penalties.length);
+  const meanWeights = new Float64Array(penalties.length);
   const squaredGradients = new Float64Array(penalties.length).fill(INITIAL_SQUARED_GRADIENT);
   const useCounts = new Int32Array(penalties.length);
   choices.forEach(({ outcomes }) =>
@@ -53,8 +56,11 @@ export function fitWeights(choices: Choice[], penalties: number[]): Float64Array
         }
       });
     }
+    if (epoch >= EPOCH_COUNT - AVERAGED_EPOCH_COUNT) {
+      weights.forEach((weight, index) => (meanWeights[index] += weight / AVERAGED_EPOCH_COUNT));
+    }
   }
-  return weights;
+  return meanWeights;
 }
 
 /** Numbers distinct keys from 0 in order of first use. */

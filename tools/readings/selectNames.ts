@@ -29,7 +29,8 @@ const COSTS_BY_POS_CODE: Record<string, number> = {
   place: 9000,
   surname: 9000,
   given: 9000,
-  person: 7000,
+  // A full name only just beats its parts, or it would match the start of longer names.
+  person: 14_000,
   name: 8000,
 };
 /** A place is better known the larger the unit that is named after it. */
@@ -166,7 +167,12 @@ function selectIrregularName(homographs: Name[], vocabulary: Vocabulary, factory
 
 function selectNames(names: Name[]): NewWord[] {
   const namesBySurface = groupBy(names, name => name.surface);
-  const uses = names.flatMap(name => listUses(name, namesBySurface));
+  // A full name is not a part of a longer one: 鈴木裕 in 鈴木裕子 is no surname.
+  const partsBySurface = groupBy(
+    names.filter(name => name.kinds.some(kind => kind !== 'h')),
+    name => name.surface,
+  );
+  const uses = names.flatMap(name => listUses(name, partsBySurface));
   const withoutNames = buildVocabulary([]);
   const parts = [...groupBy(uses, use => use.posCode + use.surface).values()].flatMap(group =>
     selectUsualReading(group, withoutNames),

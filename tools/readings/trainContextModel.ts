@@ -9,7 +9,7 @@ import type { Cue } from './cues';
 import { type Choice, computeProbabilities, fitWeights, getIndex } from './logisticRegression';
 import { createPriorLookup, type PriorLookup, trainPriors } from './trainPriors';
 
-const PENALTIES = { bias: 0.15, cue: 0.3, neighbour: 0.5, topic: 1.5 };
+const PENALTIES = { bias: 0.1, cue: 0.15, neighbour: 0.3, topic: 1 };
 const EDICT_IMPORTANCE = 0.6;
 const CUE_IMPORTANCE = 3;
 /** Our own sentences show rare readings more often than real text does, by about these log-odds. */
@@ -18,7 +18,7 @@ const OWN_SENTENCE_SKEW = 0.3;
 const CONFIDENT_PROBABILITY = 0.8;
 /** With fewer sentences against its default reading, a stem's topic weights would be noise. */
 const MIN_EXCEPTION_COUNT = 4;
-const MIN_WEIGHT = 8;
+const MIN_WEIGHT = 10;
 
 function isConfident({ outcomes }: Choice): boolean {
   const probabilities = computeProbabilities(outcomes.map(outcome => outcome.offset));

@@ -12,6 +12,7 @@ const FREQUENCY_EXPONENT = 0.45;
 const RULE_WEIGHTS: Weights<string> = new Map([
   ['rule:curated', 1.5],
   ['rule:defaultWord', 1.5],
+  ['rule:defaultName', 2],
   ['rule:commonWord', 1],
   ['rule:unboundOnReading', -2],
   ['rule:unboundRendaku', -5],

@@ -4,6 +4,7 @@ import { alignReading } from '../../engine/furigana/alignReading';
 import { normalizeText } from '../../engine/text/normalize';
 import { readJsonLines } from '../jsonLines';
 import { readDataLines } from '../lexicon/dataFiles';
+import { ACCIDENTAL_PHRASE_PATTERN } from '../lexicon/edictRows';
 import type { EdictIndex } from '../lexicon/edictWords';
 import { DATA_DIRECTORY } from '../paths';
 import { getGoldSpans, type GoldSentence, type GoldSpan } from './scoreReadings';
@@ -73,7 +74,8 @@ export function listEdictPhrases(edict: EdictIndex): TrainingSentence[] {
   return [...edict].flatMap(([text, words]) => {
     const commonWords = words.filter(word => word.usage === 'common');
     const usualWords = commonWords.length > 0 ? commonWords : words.filter(word => word.usage === 'ordinary');
-    if (text.length < MIN_PHRASE_LENGTH || usualWords.length === 0) {
+    const isAccidental = commonWords.length === 0 && ACCIDENTAL_PHRASE_PATTERN.test(text);
+    if (text.length < MIN_PHRASE_LENGTH || usualWords.length === 0 || isAccidental) {
       return [];
     }
     const alignments = usualWords.map(word => alignReading(text, word.reading));

@@ -21,6 +21,30 @@ test.each([
   expect(findToken(text, word).ruby[0].reading).toMatch(new RegExp(`${reading}$`));
 });
 
+test.each([
+  ['林健太が話す', 'はやしけんた'],
+  ['森誠さんが話す', 'もりまこと'],
+  ['平野陽子が話す', 'ひらのようこ'],
+  ['佐藤清が話す', 'さとうきよし'],
+])('the kanji of the full name in %s take their name readings', (text, reading) => {
+  expect(listRubyReadings(text).join('')).toBe(`${reading}はな`);
+});
+
+test('a listed full name does not match the start of a longer one', () => {
+  expect(listRubyReadings('鈴木健太さん').join('')).toBe('すずきけんた');
+});
+
+test('a suffix after a surname is not read as a given name', () => {
+  expect(listRubyReadings('田中達も').join('')).toBe('たなかたち');
+});
+
+test.each([
+  ['今机を拭いた。', '机', 'つくえ'],
+  ['出張中犬を頼む。', '犬', 'いぬ'],
+])('in %s, %s forms no compound with the time before it', (text, word, reading) => {
+  expect(findToken(text, word).ruby[0].reading).toBe(reading);
+});
+
 test('a sentence reads the same alone and inside a passage', () => {
   const sentences = ['株式と為替の話をした。', '市場で魚を買った。'];
   expect(listRubyReadings(sentences.join(''))).toEqual(sentences.flatMap(listRubyReadings));
