@@ -35,9 +35,11 @@ const COMPOUNDING_PARTS_OF_SPEECH = new Set<PartOfSpeech>([
 /** IPADIC's adverbial and formal nouns, which precede a word without joining it (昨日店で). */
 const FREE_CONNECTION_IDS = new Set([1305, 1310, 1313, 1314]);
 /** A word that ends in one of these is a time, whatever its tag (留守中犬を). */
-const TIME_SUFFIX_CODES = new Set(Array.from('中間今頃後前時', kanji => kanji.charCodeAt(0)));
+const TIME_SUFFIX_CODES = createCodeSet('中間今頃後前時');
 /** The other suffixes start compounds when they stand alone (前社長). */
-const TIME_NOUN_CODES = new Set(Array.from('間今頃', kanji => kanji.charCodeAt(0)));
+const TIME_NOUN_CODES = createCodeSet('間今頃');
+/** These suffixes follow a word without changing its reading (孫等, 鬼達). */
+const PLURAL_SUFFIX_CODES = createCodeSet('等達');
 
 export enum Script {
   Other,
@@ -45,6 +47,10 @@ export enum Script {
   Katakana,
   Kanji,
   Alphanumeric,
+}
+
+function createCodeSet(characters: string): Set<number> {
+  return new Set(Array.from(characters, character => character.charCodeAt(0)));
 }
 
 export function getScript(code: number): Script {
@@ -103,7 +109,8 @@ function findRightBond(morpheme: Morpheme, next: Morpheme, adjacentCode: number)
     COMPOUNDING_PARTS_OF_SPEECH.has(pos) &&
     morpheme.wordClass.pos !== 'pronoun' &&
     !FREE_CONNECTION_IDS.has(morpheme.connectionId);
-  return canJoin ? getNounBond(next, adjacentCode) : Bond.None;
+  const bond = canJoin ? getNounBond(next, adjacentCode) : Bond.None;
+  return bond === Bond.Kanji && PLURAL_SUFFIX_CODES.has(adjacentCode) ? Bond.None : bond;
 }
 
 export function getAttachment(text: string, morphemes: readonly Morpheme[], index: number): Attachment {

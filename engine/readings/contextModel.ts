@@ -63,7 +63,7 @@ export function createReadingSelector(
       scoresByLabel[candidateLists[offset + 2] & LABEL_MASK] =
         priorScores[candidateLists[offset + 1] + attachment];
     }
-    const isName = isInFullName(morphemes, index);
+    const isName = morphemes[index].wordClass.pos === 'properNoun' && isInFullName(morphemes, index);
     if (isName) {
       scoresByLabel[candidateLists[firstOffset + 2] & LABEL_MASK] = FULL_NAME_SCORE;
     }

@@ -13,6 +13,8 @@ const NUMBER_CLASS: WordClass = {
 };
 /** IPADIC's connection id of counters. */
 const COUNTER_CONNECTION_ID = 1300;
+const KANJI_ZERO = '〇';
+const KANJI_ZERO_CODE = KANJI_ZERO.charCodeAt(0);
 
 /** Replaces the morphemes of each numeral and its counter with one morpheme that is read by rule. */
 export function mergeNumbers(text: string, morphemes: readonly Morpheme[]): Morpheme[] {
@@ -31,11 +33,14 @@ export function mergeNumbers(text: string, morphemes: readonly Morpheme[]): Morp
 
   while (index < morphemes.length) {
     const morpheme = morphemes[index];
-    const expression = canStartNumeral(text.charCodeAt(morpheme.start))
+    const firstCode = text.charCodeAt(morpheme.start);
+    const expression = canStartNumeral(firstCode)
       ? readNumberExpression(text, morpheme.start, isBoundary)
       : null;
-    if (expression === null) {
-      merged.push(morpheme);
+    // Without another digit or a counter, 〇 is a bullet or a placeholder.
+    const isCircle = firstCode === KANJI_ZERO_CODE && (expression ?? morpheme).end === morpheme.start + 1;
+    if (expression === null || isCircle) {
+      merged.push(isCircle ? { ...morpheme, candidateList: 0, ruby: [], reading: KANJI_ZERO } : morpheme);
       index++;
       continue;
     }

@@ -1,5 +1,6 @@
 import { toHiragana } from '../../engine/text/kana';
 import type { RubySpan, TextRange } from '../../engine/token';
+import { formatPercentage } from '../printTable';
 
 /** A line of a readings data set. Each span lists all readings that count as correct. */
 export interface GoldSentence {
@@ -101,5 +102,5 @@ export function findMisreadSpans(text: string, gold: GoldSpan[], predicted: read
 }
 
 export function formatErrorRate(errorCount: number, spanCount: number): string {
-  return `${((100 * errorCount) / spanCount).toFixed(2)}%`;
+  return formatPercentage(errorCount / spanCount, 2);
 }

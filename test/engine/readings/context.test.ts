@@ -45,6 +45,14 @@ test.each([
   expect(findToken(text, word).ruby[0].reading).toBe(reading);
 });
 
+test('a noun keeps its own reading before 等', () => {
+  expect(listRubyReadings('子や孫等に贈る')[1]).toBe('まご');
+});
+
+test.each(['〇メモをとる', '〇〇さんへ'])('the circle in %s is not read as a digit', text => {
+  expect(listRubyReadings(text)).not.toContain('れい');
+});
+
 test('a sentence reads the same alone and inside a passage', () => {
   const sentences = ['株式と為替の話をした。', '市場で魚を買った。'];
   expect(listRubyReadings(sentences.join(''))).toEqual(sentences.flatMap(listRubyReadings));
