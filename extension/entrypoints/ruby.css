@@ -6,6 +6,13 @@ soegana-text > ruby > rt::before {
   all: revert !important;
 }
 
+/* Chromium reserves no space for ruby above the first line of a section, so a tight line needs it here. */
+br + soegana-separator {
+  all: revert !important;
+  display: block !important;
+  block-size: max(0px, 1.625em - 1lh) !important;
+}
+
 /* Pointer events keep the page's own element as their target. */
 soegana-text {
   pointer-events: none !important;

@@ -2,6 +2,7 @@ import type { FuriganaSettings } from '../../engine/furigana/gradeFilter';
 import type { RubySpan } from '../../engine/token';
 import { sendToBackground } from '../common/messages';
 import { AnnotationRegistry } from './annotationRegistry';
+import { insertSeparators, removeSeparators } from './blockSeparators';
 import { findBlock, isInExcludedSubtree } from './elements';
 import { isElement, isShadowRoot, isText } from './nodeTypes';
 import { ParagraphQueue } from './paragraphQueue';
@@ -136,6 +137,7 @@ export class PageAnnotator {
       return;
     }
     this.observer.disconnect();
+    removeSeparators();
     document.removeEventListener('scroll', this.handleScroll, { capture: true });
     window.removeEventListener('copy', this.handleCopy, { capture: true });
     this.scanner.clear();
@@ -149,9 +151,10 @@ export class PageAnnotator {
     if (settings !== this.settings) {
       return;
     }
-    this.mutatePage(() =>
-      batch.forEach((paragraph, index) => this.renderParagraph(paragraph, spansByParagraph[index])),
-    );
+    this.mutatePage(() => {
+      new Set(batch.map(paragraph => paragraph.block)).forEach(insertSeparators);
+      batch.forEach((paragraph, index) => this.renderParagraph(paragraph, spansByParagraph[index]));
+    });
     flushLayout();
 
     const annotatedRuns = batch
@@ -200,6 +203,10 @@ export class PageAnnotator {
           this.scanner.addSubtree(node);
         }
       }
+    }
+    // An element may have become editable, and an editor would save the separators.
+    if (records.some(record => record.type === 'attributes')) {
+      removeSeparators();
     }
     this.registry.restoreMutated(records).forEach(parent => this.markChanged(parent));
     this.observer.takeRecords();

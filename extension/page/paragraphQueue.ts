@@ -10,11 +10,6 @@ const EAGER_LENGTH = 20_000;
 /** Exceeded by a book that is one element with line breaks. */
 const LONG_BLOCK_PARAGRAPH_COUNT = 200;
 
-interface QueueEntry {
-  block: Element;
-  paragraph: Paragraph;
-}
-
 /** Returns the gap between `rect` and the viewport in viewport sizes; Infinity if it is not rendered. */
 function getViewportDistance(rect: DOMRect): number {
   if (rect.width === 0 && rect.height === 0) {
@@ -85,11 +80,12 @@ export class ParagraphQueue {
   takeBatch(): Paragraph[] {
     const batch: Paragraph[] = [];
     let batchLength = 0;
-    for (const { block, paragraph } of this.iterateByPriority()) {
+    for (const paragraph of this.iterateByPriority()) {
       batchLength += paragraph.text.length;
       if (batch.length > 0 && batchLength > BATCH_LENGTH) {
         break;
       }
+      const { block } = paragraph;
       const paragraphs = this.getParagraphs(block);
       paragraphs.delete(paragraph);
       if (paragraphs.size === 0) {
@@ -100,44 +96,45 @@ export class ParagraphQueue {
     return batch;
   }
 
-  private *iterateByPriority(): Generator<QueueEntry> {
+  private *iterateByPriority(): Generator<Paragraph> {
     yield* [...this.nearbyBlocks]
-      .flatMap(block => this.narrowToViewport(this.listEntries(block)))
-      .map(entry => ({ ...entry, distance: this.measureDistance(entry.paragraph) }))
+      .flatMap(block => this.narrowToViewport(this.listParagraphs(block)))
+      .map(paragraph => ({ paragraph, distance: this.measureDistance(paragraph) }))
       .filter(({ distance }) => distance <= LOOKAHEAD_VIEWPORTS)
-      .sort((left, right) => left.distance - right.distance);
+      .sort((left, right) => left.distance - right.distance)
+      .map(({ paragraph }) => paragraph);
     if (this.registry.textLength >= EAGER_LENGTH) {
       return;
     }
     for (const block of this.pendingBlocks.keys()) {
-      const entries = this.listEntries(block);
+      const paragraphs = this.listParagraphs(block);
       // Each change to a block lays all of it out again, so a long block is never done eagerly.
-      if (entries.length <= LONG_BLOCK_PARAGRAPH_COUNT) {
-        yield* entries;
+      if (paragraphs.length <= LONG_BLOCK_PARAGRAPH_COUNT) {
+        yield* paragraphs;
       }
     }
   }
 
   /** Also dequeues `block` if it has no paragraphs. */
-  private listEntries(block: Element): QueueEntry[] {
+  private listParagraphs(block: Element): Paragraph[] {
     const paragraphs = this.getParagraphs(block);
     if (paragraphs.size === 0) {
       this.removeBlock(block);
     }
-    return [...paragraphs].map(paragraph => ({ block, paragraph }));
+    return [...paragraphs];
   }
 
-  /** Samples the `entries` of a long block, and keeps those around the sample nearest to the viewport. */
-  private narrowToViewport(entries: QueueEntry[]): QueueEntry[] {
-    if (entries.length <= LONG_BLOCK_PARAGRAPH_COUNT) {
-      return entries;
+  /** Samples the `paragraphs` of a long block, and keeps those around the sample nearest to the viewport. */
+  private narrowToViewport(paragraphs: Paragraph[]): Paragraph[] {
+    if (paragraphs.length <= LONG_BLOCK_PARAGRAPH_COUNT) {
+      return paragraphs;
     }
-    const stride = Math.ceil(Math.sqrt(entries.length));
-    const distances = entries
+    const stride = Math.ceil(Math.sqrt(paragraphs.length));
+    const distances = paragraphs
       .filter((_, index) => index % stride === 0)
-      .map(entry => this.measureDistance(entry.paragraph));
+      .map(paragraph => this.measureDistance(paragraph));
     const nearestIndex = stride * distances.indexOf(Math.min(...distances));
-    return entries.slice(Math.max(0, nearestIndex - stride), nearestIndex + stride);
+    return paragraphs.slice(Math.max(0, nearestIndex - stride), nearestIndex + stride);
   }
 
   private getParagraphs(block: Element): Set<Paragraph> {

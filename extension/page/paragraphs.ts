@@ -12,6 +12,7 @@ const SENTENCE_END_PATTERN = /[。！？\n]$/;
 
 /** Inline text that is analyzed as one unit, across links and other inline elements. */
 export interface Paragraph {
+  block: Element;
   text: string;
   /** The segments that may receive ruby, each with its offset in `text`. */
   parts: { segment: Segment; offset: number }[];
@@ -20,13 +21,13 @@ export interface Paragraph {
 /** Returns the paragraphs with kanji that `block` itself lays out, excluding nested blocks. */
 export function collectParagraphs(block: Element, registry: AnnotationRegistry): Paragraph[] {
   const paragraphs: Paragraph[] = [];
-  let current: Paragraph = { text: '', parts: [] };
+  let current: Paragraph = { block, text: '', parts: [] };
 
   function endParagraph(): void {
     if (current.parts.length > 0 && containsKanji(current.text)) {
       paragraphs.push(current);
     }
-    current = { text: '', parts: [] };
+    current = { block, text: '', parts: [] };
   }
 
   function appendSegment(segment: Segment, hasPageRuby: boolean): void {
