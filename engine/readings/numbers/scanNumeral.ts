@@ -13,11 +13,24 @@ const MULTIPLIER = '(?:[1-9何数幾]|[一二三四五六七八九]{1,2})?';
 const GROUP =
   `(?![万億兆○◯]|〇〇)(?:${MULTIPLIER}千)?(?:${MULTIPLIER}百)?(?:${MULTIPLIER}十)?` +
   `(?:${ARABIC_RUN}|${KANJI_RUN}|[何数幾零])?`;
-const NUMERAL = new RegExp(`^${GROUP}(?:兆${GROUP})?(?:億${GROUP})?(?:万${GROUP})?`);
+// One pattern for all four groups would take several milliseconds to compile at start-up.
+const LEADING_GROUP = new RegExp(`^${GROUP}`);
+const GROUP_UNITS = ['兆', '億', '万'];
 
 /** Returns the longest numeral at `start` (1,200, 三百, 八〇〇, 1万2千, 十数), or an empty string. */
 export function scanNumeral(text: string, start: number): string {
-  return NUMERAL.exec(text.slice(start, start + MAX_NUMERAL_LENGTH))?.[0] ?? '';
+  const candidate = text.slice(start, start + MAX_NUMERAL_LENGTH);
+  let numeral = LEADING_GROUP.exec(candidate)?.[0];
+  if (numeral === undefined) {
+    return '';
+  }
+  for (const unit of GROUP_UNITS) {
+    if (candidate[numeral.length] === unit) {
+      const nextGroup: string | undefined = LEADING_GROUP.exec(candidate.slice(numeral.length + 1))?.[0];
+      numeral += nextGroup === undefined ? '' : unit + nextGroup;
+    }
+  }
+  return numeral;
 }
 
 /** Splits a numeral into digit runs and single other characters: 1万2千 gives 1, 万, 2, 千. */
