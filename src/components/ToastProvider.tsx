@@ -1,6 +1,7 @@
-import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRequiredContext } from '../lib/useRequiredContext';
 import { SIZES } from '../theme/tokens';
 import { TextButton } from './TextButton';
 import { Typography } from './Typography';
@@ -61,11 +62,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 }
 
 export function useShowToast(): ShowToast {
-  const showToast = useContext(ToastContext);
-  if (showToast === null) {
-    throw new Error('useShowToast requires a ToastProvider');
-  }
-  return showToast;
+  return useRequiredContext(ToastContext, 'useShowToast requires a ToastProvider');
 }
 
 const styles = StyleSheet.create({

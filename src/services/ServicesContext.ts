@@ -1,12 +1,9 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from '../lib/useRequiredContext';
 import type { Services } from './services';
 
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (services === null) {
-    throw new Error('useServices requires a ServicesContext provider');
-  }
-  return services;
+  return useRequiredContext(ServicesContext, 'useServices requires a ServicesContext provider');
 }

@@ -1,15 +1,12 @@
-import { createContext, useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
+import { createContext, useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useRequiredContext } from '../lib/useRequiredContext';
 import type { Store } from './store';
 import type { HistoryFilter, Passage, PassageSummary, Settings } from './types';
 
 export const StoreContext = createContext<Store | null>(null);
 
 export function useStore(): Store {
-  const store = useContext(StoreContext);
-  if (store === null) {
-    throw new Error('useStore requires a StoreProvider');
-  }
-  return store;
+  return useRequiredContext(StoreContext, 'useStore requires a StoreProvider');
 }
 
 export function useSettings(): Settings {

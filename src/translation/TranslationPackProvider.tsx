@@ -1,12 +1,5 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useRequiredContext } from '../lib/useRequiredContext';
 import { useForegroundRefresh } from '../lib/useForegroundRefresh';
 import { hasErrorCode } from '../services/serviceError';
 import { useServices } from '../services/ServicesContext';
@@ -109,9 +102,5 @@ export function TranslationPackProvider({ children }: { children: ReactNode }): 
 }
 
 export function useTranslationPack(): TranslationPack {
-  const pack = useContext(TranslationPackContext);
-  if (pack === null) {
-    throw new Error('useTranslationPack requires a TranslationPackProvider');
-  }
-  return pack;
+  return useRequiredContext(TranslationPackContext, 'useTranslationPack requires a TranslationPackProvider');
 }
