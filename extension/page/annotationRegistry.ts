@@ -1,5 +1,6 @@
 import type { RubySpan } from '../../engine/token';
 import { TEXT_EMPTIED_EVENT, TEXT_RELEASED_EVENT } from '../common/textNodeEvents';
+import { canAnnotate } from './elements';
 import { isComment, isElement, isText } from './nodeTypes';
 import { findBoundaryPoint, isSameRun, splitIntoSegments, type Segment, type TextRun } from './textRun';
 import { createRubyNodes, createWrapper, findEnclosingWrapper, isWrapper, unwrapInto } from './wrapper';
@@ -22,6 +23,8 @@ interface Rendering {
   nodes: ChildNode[];
 }
 
+type SiblingDirection = 'previousSibling' | 'nextSibling';
+
 /** Tracks the annotated text runs of one document, and adds and removes their wrappers. */
 export class AnnotationRegistry {
   private readonly annotations = new Set<Annotation>();
@@ -40,16 +43,13 @@ export class AnnotationRegistry {
     return this.originalTexts.get(node);
   }
 
-  /** Reads the run that starts at `firstNode` as the page wrote it. */
-  readRun(firstNode: Text): TextRun {
-    const nodes: Text[] = [];
-    for (let node: Node | null = firstNode; node !== null; node = node.nextSibling) {
-      if (isText(node)) {
-        nodes.push(node);
-      } else if (isElement(node) && !this.hasNode(node)) {
-        break;
-      }
-    }
+  /** Reads the run that contains `textNode` as the page wrote it. */
+  readRun(textNode: Text): TextRun {
+    const nodes = [
+      ...this.listAdjacentTextNodes(textNode, 'previousSibling').reverse(),
+      textNode,
+      ...this.listAdjacentTextNodes(textNode, 'nextSibling'),
+    ];
     const nodeTexts = nodes.map(node => this.getOriginalText(node) ?? node.data);
     return { nodes, nodeTexts, text: nodeTexts.join('') };
   }
@@ -66,16 +66,13 @@ export class AnnotationRegistry {
     }
   }
 
-  /** Displays `spans` (offsets into the run) on `segment`, unless the page has changed its run. */
+  /** Displays `spans` (offsets into the run) on `segment`, unless the page has changed or moved its run. */
   renderSegment(segment: Segment, spans: readonly RubySpan[]): void {
     const { run } = segment;
-    if (!run.nodes[0].isConnected || !isSameRun(run, this.readRun(run.nodes[0]))) {
+    if (!canAnnotate(run.nodes[0]) || !isSameRun(run, this.readRun(run.nodes[0]))) {
       return;
     }
-    // A host that assigns its slots manually would not display the wrapper.
-    if (run.nodes[0].parentElement?.shadowRoot?.slotAssignment === 'manual') {
-      return;
-    }
+    this.restoreOverlappingRuns(run);
     const existing = this.annotationsByNode.get(run.nodes[0]);
     if (JSON.stringify(spans) === JSON.stringify(existing?.renderings[segment.index].spans ?? [])) {
       return;
@@ -133,6 +130,28 @@ export class AnnotationRegistry {
     return mutated.flatMap(annotation => annotation.parent ?? []);
   }
 
+  private listAdjacentTextNodes(textNode: Text, direction: SiblingDirection): Text[] {
+    const nodes: Text[] = [];
+    for (let node = textNode[direction]; node !== null; node = node[direction]) {
+      if (isText(node)) {
+        nodes.push(node);
+      } else if (isElement(node) && !this.hasNode(node)) {
+        break;
+      }
+    }
+    return nodes;
+  }
+
+  /** Annotated runs merge when a separator between them is removed, and a node has only one annotation. */
+  private restoreOverlappingRuns(run: TextRun): void {
+    const annotations = new Set(run.nodes.flatMap(node => this.annotationsByNode.get(node) ?? []));
+    for (const annotation of annotations) {
+      if (!isSameRun(annotation.run, run)) {
+        this.restoreRun(annotation);
+      }
+    }
+  }
+
   private createAnnotation(run: TextRun): Annotation {
     const renderings = splitIntoSegments(run).map(segment => ({
       segment,
@@ -185,7 +204,7 @@ function emptyTextNode(node: Text): void {
   }
 }
 
-function findSibling(node: Node, direction: 'previousSibling' | 'nextSibling'): Node | null {
+function findSibling(node: Node, direction: SiblingDirection): Node | null {
   let sibling = node[direction];
   while (isComment(sibling)) {
     sibling = sibling[direction];

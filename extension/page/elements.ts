@@ -32,6 +32,14 @@ export function isInExcludedSubtree(element: Element): boolean {
   return isShadowRoot(root) && isInExcludedSubtree(root.host);
 }
 
+/** True when `node` is in the document, in an element that may receive a wrapper. */
+export function canAnnotate(node: Text): boolean {
+  const parent = getComposedParent(node);
+  // A host that assigns its slots manually would not display the wrapper.
+  const isManuallySlotted = node.parentElement?.shadowRoot?.slotAssignment === 'manual';
+  return node.isConnected && parent !== null && !isManuallySlotted && !isInExcludedSubtree(parent);
+}
+
 /** A wrapper counts as inline even where a flex or grid parent makes its `display` block. */
 export function isInline(element: Element): boolean {
   return isWrapper(element) || INLINE_DISPLAY_VALUES.has(getComputedStyle(element).display);

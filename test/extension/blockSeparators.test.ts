@@ -1,4 +1,4 @@
-import { createHtml, SENTENCE, setUpBrowser, waitForValue } from './harness';
+import { createHtml, SENTENCE, setUpBrowser, waitForAnnotationPass, waitForValue } from './harness';
 
 const LINE_COUNT = 40;
 const LINES = `<span>${SENTENCE}</span><br>`.repeat(LINE_COUNT);
@@ -44,4 +44,19 @@ test('a block that becomes editable has no separators', async () => {
   const page = await openLongBlock();
   await page.locator('main').evaluate(main => (main.contentEditable = 'true'));
   expect(await countSeparators(page)).toBe(0);
+});
+
+test('lines that the page has joined keep their text when the separators are removed', async () => {
+  const page = await browser.openPage(
+    createHtml(`<main>${`${SENTENCE}<br>`.repeat(LINE_COUNT)}</main><p></p>`),
+  );
+  await waitForValue(() => page.locator('soegana-text').count(), LINE_COUNT);
+  await page.locator('br').evaluateAll(lineBreaks => lineBreaks.forEach(lineBreak => lineBreak.remove()));
+  await waitForValue(() => page.locator('soegana-text').count(), 3);
+
+  await page.locator('p').evaluate(paragraph => (paragraph.contentEditable = 'true'));
+  await page.locator('main').evaluate(main => main.parentNode.prepend(main));
+  await waitForAnnotationPass(page);
+
+  expect(await page.locator('main').textContent()).toBe(SENTENCE.repeat(LINE_COUNT));
 });

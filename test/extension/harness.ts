@@ -76,6 +76,12 @@ export function waitForText(locator: Locator, expected: string) {
   return waitForValue(() => readAnnotatedText(locator), expected);
 }
 
+/** Resolves after the extension has annotated a new element, and so has seen all earlier mutations. */
+export async function waitForAnnotationPass(page: Page) {
+  await page.evaluate(() => document.body.appendChild(document.createElement('footer')).append('水を飲む'));
+  await waitForText(page.locator('footer').last(), '[水|みず]を[飲|の]む');
+}
+
 export function getSiteSwitch(popup: Page) {
   return popup.getByRole('switch', { name: 'Furigana on this site' });
 }

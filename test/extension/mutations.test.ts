@@ -4,6 +4,7 @@ import {
   getSiteSwitch,
   SENTENCE,
   setUpBrowser,
+  waitForAnnotationPass,
   waitForText,
   waitForValue,
 } from './harness';
@@ -20,12 +21,6 @@ async function openScriptedPage() {
   );
   await waitForText(page.locator('p'), '[本|ほん]を[読|よ]む');
   return page;
-}
-
-/** Resolves after the extension has annotated a new element, and so has seen all earlier mutations. */
-async function waitForAnnotationPass(page) {
-  await page.evaluate(() => document.body.appendChild(document.createElement('footer')).append('水を飲む'));
-  await waitForText(page.locator('footer').last(), '[水|みず]を[飲|の]む');
 }
 
 test.each([

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { enableAnalysisEvents } from './analysisEvents';
 import { createHtml, getSiteSwitch, setUpBrowser, waitForValue } from './harness';
 
 const TEXTS = ['本を読む。', '水を飲む。', 'はい。'];
@@ -37,26 +38,62 @@ const operationArbitrary = fc.record({
   elementIndex: fc.nat(2),
 });
 
+const stepsArbitrary = fc.array(operationArbitrary, { minLength: 1, maxLength: 3 });
+
 const browser = setUpBrowser();
 
-test('random operations on held text nodes give the same result as without the extension', async () => {
+async function openTwinTrees() {
   const page = await browser.openPage(
     createHtml(`<main>${TREE}</main><pre>${TREE}</pre><script>${PAGE_SCRIPT}</script>`),
   );
+  await expectAnnotatedTwin(page);
+  return page;
+}
 
-  for (const steps of fc.sample(fc.array(operationArbitrary, { minLength: 1, maxLength: 3 }), {
-    seed: 3,
-    numRuns: 150,
-  })) {
+/** Waits until each kanji in `main` has ruby, and checks that it has the text of its twin. */
+async function expectAnnotatedTwin(page) {
+  await page.waitForFunction(() => {
+    const kanji = trees[0].root.textContent.match(/\p{Script=Han}/gu) ?? [];
+    const rubyBases = [...document.querySelectorAll('ruby')].map(ruby => ruby.textContent);
+    return rubyBases.join() === kanji.join();
+  });
+  await expectSameText(page);
+}
+
+async function expectSameText(page) {
+  const [actual, expected] = await page.evaluate('trees.map(tree => tree.root.textContent)');
+  expect(actual).toBe(expected);
+}
+
+async function expectSameMarkupWhenOff(page) {
+  await getSiteSwitch(await browser.openPopup(page)).uncheck();
+  await waitForValue(() => page.locator('soegana-text').count(), 0);
+  expect(await page.locator('main').innerHTML()).toBe(await page.locator('pre').innerHTML());
+}
+
+test('random operations on held text nodes give the same result as without the extension', async () => {
+  const page = await openTwinTrees();
+
+  for (const steps of fc.sample(stepsArbitrary, { seed: 3, numRuns: 150 })) {
     await page.evaluate(nextSteps => applyOperations(nextSteps), steps);
-    const [actual, expected] = await page.evaluate('trees.map(tree => tree.root.textContent)');
-    expect(actual).toBe(expected);
-    await waitForValue(
-      () => page.locator('ruby').allTextContents(),
-      expected.match(/\p{Script=Han}/gu) ?? [],
-    );
+    await expectSameText(page);
+    await expectAnnotatedTwin(page);
   }
 
-  await getSiteSwitch(await browser.openPopup(page)).uncheck();
-  await waitForValue(() => page.locator('main').innerHTML(), await page.locator('pre').innerHTML());
+  await expectSameMarkupWhenOff(page);
+});
+
+test('random operations during an analysis give the same result as without the extension', async () => {
+  const page = await openTwinTrees();
+  await enableAnalysisEvents(page);
+
+  for (const stepLists of fc.sample(fc.tuple(stepsArbitrary, stepsArbitrary), { seed: 5, numRuns: 150 })) {
+    await page.evaluate(([firstSteps, concurrentSteps]) => {
+      applyOperations(firstSteps);
+      document.addEventListener('analysis-response', () => applyOperations(concurrentSteps), { once: true });
+    }, stepLists);
+    await expectAnnotatedTwin(page);
+  }
+
+  await expectSameMarkupWhenOff(page);
 });

@@ -1,0 +1,32 @@
+import type { Page } from 'playwright-core';
+
+const MESSAGE_INTERCEPTOR = `{
+  const { sendMessage } = chrome.runtime;
+  chrome.runtime.sendMessage = async request => {
+    const response = await sendMessage(request);
+    if (request.type === 'getRuby') {
+      document.dispatchEvent(new Event('analysis-response'));
+    }
+    return response;
+  };
+}`;
+
+/**
+ * Fires `analysis-response` on the document just before the content script receives each analysis.
+ * A listener can then change the page between a request and its rendering, whatever the timing.
+ */
+export async function enableAnalysisEvents(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  const contentScriptContextId = new Promise<number>(resolve =>
+    session.on('Runtime.executionContextCreated', ({ context }) => {
+      if (context.origin.startsWith('chrome-extension:')) {
+        resolve(context.id);
+      }
+    }),
+  );
+  await session.send('Runtime.enable');
+  await session.send('Runtime.evaluate', {
+    contextId: await contentScriptContextId,
+    expression: MESSAGE_INTERCEPTOR,
+  });
+}
