@@ -8,6 +8,7 @@ import { useSettings } from '../store/hooks';
 
 /** Neither platform reports download progress or completion, so the status is polled. */
 const POLL_INTERVAL_MS = 1000;
+const CONNECTION_POLL_INTERVAL_MS = 3000;
 
 const OFFLINE_MESSAGE = 'Connect once to download the language pack';
 const DOWNLOAD_FAILED_MESSAGE =
@@ -93,6 +94,19 @@ export function TranslationPackProvider({ children }: { children: ReactNode }): 
     const timer = setInterval(refreshStatus, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [status, refreshStatus]);
+
+  const isAwaitingConnection = status === 'notDownloaded' && packState.isOffline;
+  useEffect(() => {
+    if (!isAwaitingConnection) {
+      return undefined;
+    }
+    const timer = setInterval(async () => {
+      if (await translator.isOnline().catch(() => false)) {
+        updatePackState({ isOffline: false });
+      }
+    }, CONNECTION_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isAwaitingConnection, translator, updatePackState]);
 
   const languageName =
     languages.find(language => language.code === targetLang)?.name ?? targetLang.toUpperCase();

@@ -31,6 +31,17 @@ test('a download that the system completes later is noticed', async () => {
   expect(getTranslations()).toEqual(TRANSLATIONS);
 });
 
+test('the offline message disappears when the connection returns', async () => {
+  const state = { packStatus: 'notDownloaded', isOffline: true };
+  await renderWithTranslator(state);
+  await pressButton('Translate');
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+  expect(screen.getByText(/^Connect once/)).toBeOnTheScreen();
+  state.isOffline = false;
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+  expect(screen.queryByText(/^Connect once/)).toBeNull();
+});
+
 test('a failed download keeps the prompt and names the next step', async () => {
   const translator = createTranslatorStandIn({ packStatus: 'notDownloaded' });
   await renderPassage(PASSAGE, {
