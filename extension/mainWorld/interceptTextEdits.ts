@@ -1,56 +1,106 @@
+import { PLACEHOLDER } from '../common/placeholder';
 import { TEXT_RELEASED_EVENT } from '../common/textNodeEvents';
+import { listTextNodes } from '../page/listTextNodes';
 
-/**
- * What an emptied node reads as: invisible, but not blank to `trim()`. Returning its text instead would
- * make a script that visits every text node read that text twice, here and in the wrapper.
- */
-const PLACEHOLDER = '\u2060';
+// Saved before the page's scripts run, because they can declare globals with these names.
+const { Node, Text } = globalThis;
+
 const ACCESSOR_NAMES = ['data', 'nodeValue', 'textContent'] as const;
-const METHOD_NAMES = ['appendData', 'insertData'] as const;
+const EDIT_METHOD_NAMES = ['appendData', 'insertData', 'deleteData', 'replaceData', 'splitText'] as const;
+
+const emptiedNodes = new WeakMap<Text, { text: string; parent: Node | null }>();
+/** The text behind the placeholder that a script last read from each node, and may write back later. */
+const placeholderTexts = new WeakMap<Text, string>();
+
+function readData(node: Text): string {
+  const data: string = Reflect.get(Text.prototype, 'data', node);
+  const original = emptiedNodes.get(node);
+  if (data !== '' || original === undefined) {
+    return data;
+  }
+  placeholderTexts.set(node, original.text);
+  return PLACEHOLDER;
+}
+
+function writeData(node: Text, name: string, value: unknown): void {
+  const text = placeholderTexts.get(node);
+  const data = typeof value === 'string' && text !== undefined ? value.split(PLACEHOLDER).join(text) : value;
+  if (value !== PLACEHOLDER || data !== emptiedNodes.get(node)?.text) {
+    releaseNode(node);
+    Reflect.set(Text.prototype, name, data, node);
+  }
+}
+
+function getPageText(node: Text): string {
+  return Reflect.get(Text.prototype, 'data', node) || (emptiedNodes.get(node)?.text ?? '');
+}
+
+function restoreText(node: Text): void {
+  if (emptiedNodes.has(node)) {
+    writeData(node, 'data', getPageText(node));
+  }
+}
+
+function callEditMethod(
+  node: Text,
+  name: (typeof EDIT_METHOD_NAMES)[number],
+  parameters: unknown[],
+): unknown {
+  // A script that passes the length of an emptied node, or of its placeholder, means all of its text.
+  const [offset, count] = parameters;
+  const isApparentLength = count === 0 || (count === PLACEHOLDER.length && placeholderTexts.has(node));
+  if (emptiedNodes.has(node) && offset === 0 && isApparentLength) {
+    releaseNode(node);
+  } else {
+    restoreText(node);
+  }
+  return Reflect.apply(Text.prototype[name], node, parameters);
+}
+
+function defineMethod(node: Text, name: string, value: (...parameters: never[]) => unknown): void {
+  Reflect.defineProperty(node, name, { configurable: true, value });
+}
+
+/** The overrides stay on a node whose placeholder a script has read. */
+function releaseNode(node: Text): void {
+  emptiedNodes.delete(node);
+  if (!placeholderTexts.has(node)) {
+    for (const name of [...ACCESSOR_NAMES, ...EDIT_METHOD_NAMES, 'substringData', 'cloneNode']) {
+      Reflect.deleteProperty(node, name);
+    }
+  }
+}
 
 /**
- * Makes an edit that builds on the data of the emptied `node` (`data +=`, `appendData`) build on
- * `originalText`. The overrides are own properties of `node`, and last until it is edited or released.
+ * Makes an edit that builds on the data of the emptied `node` (`data +=`, `splitText`) build on
+ * `originalText`. The overrides are own properties of `node`.
  */
 export function interceptTextEdits(node: Text, originalText: string): void {
-  let wasRead = false;
-
-  function removeOverrides(): void {
-    [...ACCESSOR_NAMES, ...METHOD_NAMES].forEach(name => Reflect.deleteProperty(node, name));
-  }
-
-  function readData(): string {
-    wasRead = true;
-    return Reflect.get(Text.prototype, 'data', node) || PLACEHOLDER;
-  }
-
-  function writeData(name: string, value: unknown): void {
-    const isDerived = wasRead && typeof value === 'string';
-    if (isDerived && value === PLACEHOLDER) {
-      return;
-    }
-    removeOverrides();
-    Reflect.set(node, name, isDerived ? value.split(PLACEHOLDER).join(originalText) : value);
-  }
-
-  function callMethod(name: (typeof METHOD_NAMES)[number], parameters: unknown[]): void {
-    removeOverrides();
-    node.data ||= originalText;
-    Reflect.apply(node[name], node, parameters);
-  }
-
+  emptiedNodes.set(node, { text: originalText, parent: node.parentNode });
   for (const name of ACCESSOR_NAMES) {
     Reflect.defineProperty(node, name, {
       configurable: true,
-      get: readData,
-      set: value => writeData(name, value),
+      get: () => readData(node),
+      set: value => writeData(node, name, value),
     });
   }
-  for (const name of METHOD_NAMES) {
-    Reflect.defineProperty(node, name, {
-      configurable: true,
-      value: (...parameters: unknown[]) => callMethod(name, parameters),
-    });
+  for (const name of EDIT_METHOD_NAMES) {
+    defineMethod(node, name, (...parameters) => callEditMethod(node, name, parameters));
   }
-  node.addEventListener(TEXT_RELEASED_EVENT, removeOverrides, { once: true });
+  defineMethod(node, 'substringData', (offset, count) =>
+    new Text(getPageText(node)).substringData(offset, count),
+  );
+  defineMethod(node, 'cloneNode', () => new Text(readData(node)));
+  node.addEventListener(TEXT_RELEASED_EVENT, () => releaseNode(node), { once: true });
+}
+
+/** `normalize()` deletes empty text nodes, and one that has just been moved has left its wrapper behind. */
+export function interceptNormalize(): void {
+  const nativeNormalize = Node.prototype.normalize;
+  Node.prototype.normalize = function normalize(): void {
+    listTextNodes(this)
+      .filter(node => node.parentNode !== emptiedNodes.get(node)?.parent)
+      .forEach(restoreText);
+    nativeNormalize.call(this);
+  };
 }

@@ -1,6 +1,7 @@
 import type { RubySpan } from '../../engine/token';
 import { TEXT_EMPTIED_EVENT, TEXT_RELEASED_EVENT } from '../common/textNodeEvents';
 import { canAnnotate } from './elements';
+import { expandPlaceholders } from './expandPlaceholders';
 import { isComment, isElement, isText } from './nodeTypes';
 import { findBoundaryPoint, isSameRun, splitIntoSegments, type Segment, type TextRun } from './textRun';
 import { createRubyNodes, createWrapper, findEnclosingWrapper, isWrapper, unwrapInto } from './wrapper';
@@ -12,6 +13,8 @@ import { createRubyNodes, createWrapper, findEnclosingWrapper, isWrapper, unwrap
 interface Annotation {
   run: TextRun;
   parent: Node | null;
+  /** The tree in which the run is observed. The page can move it into one that is not. */
+  root: Node;
   wrapper: Element;
   renderings: Rendering[];
 }
@@ -122,11 +125,17 @@ export class AnnotationRegistry {
     const mutated = [...this.annotations].filter(
       annotation =>
         !annotation.wrapper.isConnected ||
+        annotation.wrapper.getRootNode() !== annotation.root ||
         mutatedNodes.has(annotation.wrapper) ||
         annotation.run.nodes.some(node => mutatedNodes.has(node)) ||
         (mutatedNodes.has(annotation.parent) && !isRunIntact(annotation)),
     );
     mutated.forEach(annotation => this.restoreRun(annotation, mutatedNodes));
+    // A mutated wrapper leaves its text in the page, so a copy of its nodes must not repeat it.
+    const originalTexts = mutated
+      .filter(({ wrapper }) => !mutatedNodes.has(wrapper))
+      .flatMap(({ run }) => run.nodes.map((node, index) => [node, run.nodeTexts[index]] as const));
+    expandPlaceholders(records, new Map(originalTexts));
     return mutated.flatMap(annotation => annotation.parent ?? []);
   }
 
@@ -160,7 +169,13 @@ export class AnnotationRegistry {
     }));
     const wrapper = createWrapper(renderings.flatMap(rendering => rendering.nodes));
     run.nodes[run.nodes.length - 1].after(wrapper);
-    const annotation: Annotation = { run, parent: wrapper.parentNode, wrapper, renderings };
+    const annotation: Annotation = {
+      run,
+      parent: wrapper.parentNode,
+      root: wrapper.getRootNode(),
+      wrapper,
+      renderings,
+    };
     for (const node of run.nodes) {
       this.originalTexts.set(node, node.data);
       emptyTextNode(node);

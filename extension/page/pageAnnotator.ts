@@ -78,20 +78,20 @@ export class PageAnnotator {
   private readonly handleCopy = (): void => {
     const { settings } = this;
     const range = getSelectedRange();
-    if (range === null || settings === null) {
+    if (range === null) {
       return;
     }
     const renderings = this.registry.listRenderings(range);
     const textNodes = renderings.map(({ segment }) => segment.run.nodes[0]);
     this.mutatePage(() => textNodes.forEach(node => this.registry.restoreNode(node)));
     requestAnimationFrame(() => {
-      if (settings === this.settings && renderings.length <= MAX_SEGMENTS_PER_FRAME) {
+      if (settings !== null && settings === this.settings && renderings.length <= MAX_SEGMENTS_PER_FRAME) {
         this.mutatePage(() =>
           renderings.forEach(({ segment, spans }) => this.registry.renderSegment(segment, spans)),
         );
-      } else {
-        textNodes.forEach(node => this.markChanged(node.parentNode));
       }
+      // Also corrects the saved spans if adjacent text has changed since the copy.
+      textNodes.forEach(node => this.markChanged(node.parentNode));
     });
   };
 
@@ -104,11 +104,12 @@ export class PageAnnotator {
 
   private runStep(): void {
     this.isStepPending = false;
+    // The scan finds the page's copies of wrappers, so it also runs while the page is being restored.
+    this.mutatePage(() => this.scanner.scanSlice());
     if (this.settings === null) {
       this.restoreBatch();
       return;
     }
-    this.mutatePage(() => this.scanner.scanSlice());
     for (const parent of this.changedParents) {
       if (parent.isConnected) {
         this.queue.addChangedBlock(findBlock(parent));
@@ -132,7 +133,7 @@ export class PageAnnotator {
   private restoreBatch(): void {
     this.mutatePage(() => this.registry.restoreOldest(RESTORE_BATCH_LENGTH));
     flushLayout();
-    if (this.registry.textLength > 0) {
+    if (this.registry.textLength > 0 || !this.scanner.isFinished) {
       this.scheduleStep();
       return;
     }

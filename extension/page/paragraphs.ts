@@ -18,13 +18,14 @@ export interface Paragraph {
   parts: { segment: Segment; offset: number }[];
 }
 
-/** Returns the paragraphs with kanji that `block` itself lays out, excluding nested blocks. */
+/** Returns the paragraphs with kanji or added ruby that `block` itself lays out, excluding nested blocks. */
 export function collectParagraphs(block: Element, registry: AnnotationRegistry): Paragraph[] {
   const paragraphs: Paragraph[] = [];
   let current: Paragraph = { block, text: '', parts: [] };
 
   function endParagraph(): void {
-    if (current.parts.length > 0 && containsKanji(current.text)) {
+    const hasRuby = current.parts.some(({ segment }) => registry.hasNode(segment.run.nodes[0]));
+    if (hasRuby || (current.parts.length > 0 && containsKanji(current.text))) {
       paragraphs.push(current);
     }
     current = { block, text: '', parts: [] };

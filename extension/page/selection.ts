@@ -1,17 +1,9 @@
+import { listTextNodes } from './listTextNodes';
 import { isText } from './nodeTypes';
 import { findBoundaryPoint } from './textRun';
 import { findEnclosingWrapper } from './wrapper';
 
 type BoundaryPoint = [Node, number];
-
-function listTextNodes(root: Node): Text[] {
-  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
-  const nodes: Text[] = [];
-  while (walker.nextNode()) {
-    nodes.push(walker.currentNode as Text);
-  }
-  return nodes;
-}
 
 /**
  * Returns a function that finds the same text position after ruby is added or removed. The position

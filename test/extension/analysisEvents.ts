@@ -11,11 +11,7 @@ const MESSAGE_INTERCEPTOR = `{
   };
 }`;
 
-/**
- * Fires `analysis-response` on the document just before the content script receives each analysis.
- * A listener can then change the page between a request and its rendering, whatever the timing.
- */
-export async function enableAnalysisEvents(page: Page) {
+export async function evaluateInContentScript(page: Page, expression: string) {
   const session = await page.context().newCDPSession(page);
   const contentScriptContextId = new Promise<number>(resolve =>
     session.on('Runtime.executionContextCreated', ({ context }) => {
@@ -25,8 +21,15 @@ export async function enableAnalysisEvents(page: Page) {
     }),
   );
   await session.send('Runtime.enable');
-  await session.send('Runtime.evaluate', {
-    contextId: await contentScriptContextId,
-    expression: MESSAGE_INTERCEPTOR,
-  });
+  const contextId = await contentScriptContextId;
+  const { exceptionDetails } = await session.send('Runtime.evaluate', { contextId, expression });
+  expect(exceptionDetails).toBeUndefined();
+}
+
+/**
+ * Fires `analysis-response` on the document just before the content script receives each analysis.
+ * A listener can then change the page between a request and its rendering, whatever the timing.
+ */
+export function enableAnalysisEvents(page: Page) {
+  return evaluateInContentScript(page, MESSAGE_INTERCEPTOR);
 }

@@ -80,6 +80,8 @@ test('a lexicon that fails to load leaves the page alone until a retry succeeds'
   const popup = await browser.openPopup(page);
   expect(await readStatus(popup)).toBe('Couldn’t add furigana');
   expect(await page.locator('#lead').innerHTML()).toBe(SENTENCE);
+  // The preview requests the lexicon too, and a retry would share that pending request.
+  await popup.locator('#preview soegana-text').waitFor();
 
   copyFileSync(join(getPackageDirectory('chrome'), 'lexicon.bin'), lexiconPath);
   await popup.getByRole('button', { name: 'Try again' }).click();

@@ -1,12 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { setTimeout } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
 import type { Locator, Page } from 'playwright-core';
 import { launchExtensionBrowser, type ExtensionBrowser } from '../../tools/extension/extensionBrowser';
+import { waitForValue } from '../support/waitForValue';
 
-const POLL_INTERVAL_MS = 25;
-const POLL_TIMEOUT_MS = 30_000;
+export { waitForValue };
 
 export const SENTENCE = '今日は新しい本を読みます。';
 export const ANNOTATED_SENTENCE = '[今日|きょう]は[新|あたら]しい[本|ほん]を[読|よ]みます。';
@@ -45,17 +43,6 @@ export function setUpBrowser(packageDirectory?: string) {
 
   afterAll(() => browser.close());
   return browser;
-}
-
-/** Polls `readValue` until it equals `expected`, and fails with the last value on timeout. */
-export async function waitForValue<Value>(readValue: () => Value | Promise<Value>, expected: Value) {
-  const deadline = Date.now() + POLL_TIMEOUT_MS;
-  let value = await readValue();
-  while (!isDeepStrictEqual(value, expected) && Date.now() < deadline) {
-    await setTimeout(POLL_INTERVAL_MS);
-    value = await readValue();
-  }
-  expect(value).toEqual(expected);
 }
 
 /** Returns the element's text with each ruby that the extension displays written as `[base|reading]`. */

@@ -1,3 +1,4 @@
+import { evaluateInContentScript } from './analysisEvents';
 import {
   ANNOTATED_SENTENCE,
   createHtml,
@@ -70,6 +71,20 @@ test('the ruby and the selection are unchanged after copying', async () => {
   await page.keyboard.press('ControlOrMeta+C');
   await waitForText(page.locator('p'), ANNOTATED_SENTENCE);
   expect(await readSelection(page)).toBe(SENTENCE);
+});
+
+test('a reading that changes between a copy and the next frame is kept', async () => {
+  const page = await browser.openPage(createHtml('<p><b>来</b><i>る</i></p>'));
+  await waitForText(page.locator('p'), '[来|く]る');
+  await evaluateInContentScript(page, 'requestAnimationFrame = callback => (self.runFrame = callback)');
+  await page.locator('p').selectText();
+  await page.keyboard.press('ControlOrMeta+C');
+  await page.locator('i').evaluate(ending => (ending.textContent = 'ない'));
+  await waitForText(page.locator('p'), '[来|こ]ない');
+
+  await evaluateInContentScript(page, 'runFrame()');
+
+  await waitForText(page.locator('p'), '[来|こ]ない');
 });
 
 test('dragging the mouse selects annotated text', async () => {

@@ -37,7 +37,7 @@ describe.each([
     await waitForValue(() => hasVisibleRuby(page), true);
     await getSiteSwitch(await browser.openPopup(page)).uncheck();
     await waitForValue(() => countRuby(page), 0);
-    expect(await page.locator('body').innerHTML()).toBe(markup);
+    await waitForValue(() => page.locator('body').innerHTML(), markup);
   });
 });
 

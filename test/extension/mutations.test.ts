@@ -76,6 +76,13 @@ test('a detached element gets its own markup back', async () => {
   expect(await page.evaluate(() => paragraph.innerHTML)).toBe('本を読む');
 });
 
+test('text that moved into a new shadow root is not doubled by a later edit', async () => {
+  const page = await openScriptedPage();
+  await page.evaluate(() => aside.attachShadow({ mode: 'open' }).append(paragraph));
+  await page.evaluate(() => (textNode.data = '水を飲む'));
+  expect(await page.evaluate(() => paragraph.textContent)).toBe('水を飲む');
+});
+
 test('an element that becomes editable loses its ruby', async () => {
   const page = await openScriptedPage();
   await page.evaluate(() => (paragraph.contentEditable = 'true'));
@@ -135,6 +142,13 @@ test('a reading follows a change in a neighbouring element', async () => {
   await waitForText(page.locator('p'), '[来|く]る');
   await page.locator('i').evaluate(ending => (ending.textContent = 'ない'));
   await waitForText(page.locator('p'), '[来|こ]ない');
+});
+
+test('a number loses its reading when its counter is replaced', async () => {
+  const page = await browser.openPage(createHtml('<p><b>2</b><i>人</i></p>'));
+  await waitForText(page.locator('p'), '[2|ふたり]人');
+  await page.locator('i').evaluate(counter => (counter.textContent = '%'));
+  await waitForText(page.locator('p'), '2%');
 });
 
 test('does not touch annotated text again', async () => {

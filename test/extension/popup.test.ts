@@ -67,6 +67,24 @@ test('the preview follows the grade filter', async () => {
   await waitForText(popup.locator('#preview'), '雨の朝、駅で[傘|かさ]と雑誌を買う。');
 });
 
+test('the preview ignores a late analysis for an earlier grade', async () => {
+  const { popup } = await openPageAndPopup();
+  await popup.evaluate(() => {
+    const { sendMessage } = chrome.runtime;
+    chrome.runtime.sendMessage = request => {
+      chrome.runtime.sendMessage = sendMessage;
+      return new Promise(resolve => (window.sendDelayedRequest = () => sendMessage(request).then(resolve)));
+    };
+  });
+  await popup.getByLabel('Show furigana on').selectOption('Grade 2 and up');
+  await popup.getByLabel('Show furigana on').selectOption('Secondary and up');
+  await waitForValue(() => popup.locator('#preview ruby').allTextContents(), ['傘']);
+
+  await popup.evaluate('sendDelayedRequest()');
+
+  expect(await popup.locator('#preview ruby').allTextContents()).toEqual(['傘']);
+});
+
 test('a page that extensions cannot read has no site switch', async () => {
   const popup = await browser.openPopup(await browser.context.newPage());
   expect(await readStatus(popup)).toBe('Soegana can’t read this page');

@@ -68,7 +68,8 @@ async function expectSameText(page) {
 async function expectSameMarkupWhenOff(page) {
   await getSiteSwitch(await browser.openPopup(page)).uncheck();
   await waitForValue(() => page.locator('soegana-text').count(), 0);
-  expect(await page.locator('main').innerHTML()).toBe(await page.locator('pre').innerHTML());
+  const [actual, expected] = await page.evaluate('trees.map(tree => tree.root.innerHTML)');
+  expect(actual).toBe(expected);
 }
 
 test('random operations on held text nodes give the same result as without the extension', async () => {

@@ -62,3 +62,34 @@ test('turning furigana off restores a clone of an annotated element', async () =
   await disableSite(page);
   expect(await page.locator('body').innerHTML()).toBe(`<p>${SENTENCE}</p><p>${SENTENCE}</p>`);
 });
+
+describe('while a long page is being restored', () => {
+  const PARAGRAPH_COUNT = 200;
+
+  /** Turns furigana off, and runs `script` after the first batch on a `paragraph` that still has ruby. */
+  async function runDuringRestoration(script) {
+    const page = await browser.openPage(createHtml(`<p>${SENTENCE}</p>`.repeat(PARAGRAPH_COUNT)));
+    await waitForValue(() => page.locator('soegana-text').count(), PARAGRAPH_COUNT);
+    await page.evaluate(`new MutationObserver((records, observer) => {
+      observer.disconnect();
+      const paragraph = document.querySelector('p:has(ruby)');
+      ${script};
+    }).observe(document.body, { subtree: true, childList: true })`);
+    await disableSite(page);
+    return page;
+  }
+
+  test('a clone of an annotated element is restored too', async () => {
+    const page = await runDuringRestoration('document.body.append(paragraph.cloneNode(true))');
+    expect(await page.locator('body').innerHTML()).toBe(`<p>${SENTENCE}</p>`.repeat(PARAGRAPH_COUNT + 1));
+  });
+
+  test('a copy gets the page’s own markup', async () => {
+    const page = await runDuringRestoration(`
+      getSelection().selectAllChildren(paragraph);
+      paragraph.oncopy = () => (window.copiedMarkup = paragraph.innerHTML);
+      paragraph.dispatchEvent(new Event('copy'));
+    `);
+    expect(await page.evaluate('copiedMarkup')).toBe(SENTENCE);
+  });
+});
