@@ -3,7 +3,15 @@ import { addSampleHistory } from '../../dev/samples/sampleHistory';
 import type { Store } from '../../src/store/store';
 import { createEmptyStore, createNumberedText, recordNumberedPassages } from '../app/store/support';
 import { findSeriousViolations } from './support/accessibility';
-import { findText, getButton, openApp, pressButton, readPassage, setSwitches } from './support/app';
+import {
+  disableLongTimers,
+  findText,
+  getButton,
+  openApp,
+  pressButton,
+  readPassage,
+  setSwitches,
+} from './support/app';
 import { readRuby } from './support/ruby';
 
 function createStoredValues(populateStore: (store: Store) => unknown) {
@@ -92,6 +100,7 @@ test('a passage starred on Reading is in Favorites after a reload', async () => 
 test('a failed save shows the toast, and leaves reading and the history intact', async () => {
   const page = await openAppWithPassages(2);
   await setSwitches(page, { shouldFailStorage: true });
+  await disableLongTimers(page);
   await readPassage(page, '本を読む');
   expect(await findText(page, "Couldn't save")).toBe("Couldn't save to history");
   await page.getByTestId('ruby-row').waitFor();
@@ -105,6 +114,7 @@ test('a short swipe reveals Delete, and Undo restores the passage', async () => 
   const page = await openAppWithPassages(3);
   await pressButton(page, 'History');
   await swipeRow(page, createNumberedText(1), 110);
+  await disableLongTimers(page);
   await pressButton(page, 'Delete');
   await getButton(page, 'Undo').waitFor();
   expect(await readPreviews(page)).toEqual([2, 0].map(createNumberedText));
@@ -128,6 +138,7 @@ test('swiping a second row closes the first, which then opens on a tap', async (
 test('a full swipe deletes the passage', async () => {
   const page = await openAppWithPassages(3);
   await pressButton(page, 'History');
+  await disableLongTimers(page);
   await swipeRow(page, createNumberedText(1), 300);
   await findText(page, 'Passage deleted');
   expect(await readPreviews(page)).toEqual([2, 0].map(createNumberedText));

@@ -1,6 +1,8 @@
 import { NEWS_ARTICLE } from '../../dev/samples/sampleTexts';
+import { waitForValue } from '../support/waitForValue';
 import { findSeriousViolations } from './support/accessibility';
 import {
+  disableLongTimers,
   findText,
   getButton,
   openApp,
@@ -12,14 +14,20 @@ import {
 } from './support/app';
 import { measureRows, readRuby, tapWord } from './support/ruby';
 
+/** A run across midnight would list a new passage under Yesterday. */
+const NOON = new Date(2027, 0, 7, 12);
+
 async function copyPassage(page) {
+  await disableLongTimers(page);
   await pressButton(page, 'Copy');
   await findText(page, 'Copied');
   return page.evaluate(() => navigator.clipboard.readText());
 }
 
 test('Acceptance check 2: Paste and read', async () => {
-  const page = await openPassage('今日は新しい本を読みます');
+  const page = await openPassage('今日は新しい本を読みます', {
+    preparePage: newPage => newPage.clock.setSystemTime(NOON),
+  });
   expect(await readRuby(page)).toEqual([
     ['今日', 'きょう'],
     ['新', 'あたら'],
@@ -161,8 +169,10 @@ test('changing the font size keeps the first visible line', async () => {
   const topBeforeChange = (await anchorLine.boundingBox()).y;
   await pressButton(page, 'Reading settings');
   await page.getByRole('radio', { name: 'Large' }).click();
-  const box = await anchorLine.boundingBox();
-  expect([box.height, box.y]).toEqual([60, topBeforeChange]);
+  await waitForValue(
+    () => anchorLine.boundingBox().then(box => [box?.height, box?.y]),
+    [60, topBeforeChange],
+  );
 });
 
 test('a double tap on Paste opens one Reading screen', async () => {

@@ -1,3 +1,4 @@
+import { waitForValue } from '../support/waitForValue';
 import { findText, getButton, openPassage, pressButton, setSwitches } from './support/app';
 import { installRecordingVoice } from './support/voice';
 
@@ -44,6 +45,14 @@ describe('when the translation arrives later', () => {
     return page;
   }
 
+  function hasRowsInSecondHalf(passage) {
+    return passage.evaluate(list =>
+      [...list.querySelectorAll('[data-testid="ruby-row"]')].some(
+        row => list.scrollTop + row.getBoundingClientRect().top > list.scrollHeight / 2,
+      ),
+    );
+  }
+
   test('the list follows the growing panel', async () => {
     const page = await openPendingTranslation();
     await setSwitches(page, { packStatus: 'ready' });
@@ -53,7 +62,10 @@ describe('when the translation arrives later', () => {
   test('the list does not scroll if the user has scrolled back to the passage', async () => {
     const page = await openPendingTranslation();
     const passage = page.getByTestId('passage');
+    // Scroll events are throttled. The mounted rows show which position the list has received.
+    await waitForValue(() => hasRowsInSecondHalf(passage), true);
     await passage.evaluate(list => list.scrollTo({ y: 0, animated: false }));
+    await waitForValue(() => hasRowsInSecondHalf(passage), false);
     await setSwitches(page, { packStatus: 'ready' });
     const firstTranslation = await page.getByText('[en]').first().elementHandle();
     await firstTranslation.waitForElementState('stable');

@@ -1,3 +1,4 @@
+import { waitForValue } from '../support/waitForValue';
 import { findSeriousViolations } from './support/accessibility';
 import { findText, openPassage, pressButton, readPassage } from './support/app';
 import { readRuby, tapWord } from './support/ruby';
@@ -35,7 +36,7 @@ describe('picking another reading', () => {
 
   test('changes the ruby and the entry', async () => {
     const page = await pickReading();
-    expect(await getSheet(page).getByRole('listitem').first().innerText()).toContain('spicy');
+    await waitForValue(() => getSheet(page).getByRole('listitem').first().getByText('spicy').count(), 1);
     expect(await readRuby(page)).toContainEqual(['辛', 'から']);
   });
 

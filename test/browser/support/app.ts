@@ -2,6 +2,9 @@ import { chromium, type Browser, type BrowserContextOptions, type Page } from 'p
 import { SWITCH_KEY_PREFIX, type Switches } from '../../../dev/switches';
 import { getLaunchOptions } from '../../../tools/chromium';
 
+/** The lexicon, the dictionary and the OCR models load on first use, which is slow on a loaded machine. */
+const ACTION_TIMEOUT_MS = 100_000;
+
 let browser: Browser;
 let pageErrors: Error[] = [];
 
@@ -60,6 +63,15 @@ export function waitForDoubleTapTimeout(page: Page) {
   return page.getByTestId('tap-blocker').waitFor({ state: 'detached' });
 }
 
+/** From now on, neither a toast nor the double-tap timeout expires, however slow the machine is. */
+export function disableLongTimers(page: Page) {
+  return page.evaluate(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delay, ...parameters) =>
+      setTimeout(delay >= 300 ? () => {} : callback, delay, ...parameters);
+  });
+}
+
 /** Waits until `text` is visible and resolves with the full text of its element. */
 export function findText(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true }).first().textContent();
@@ -78,6 +90,7 @@ export async function openApp({
     permissions: ['clipboard-read', 'clipboard-write'],
     ...contextOptions,
   });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const page = await context.newPage();
   page.on('pageerror', error => pageErrors.push(error));
   await page.addInitScript(writeSwitches, { prefix: SWITCH_KEY_PREFIX, switches, shouldOverwrite: false });
