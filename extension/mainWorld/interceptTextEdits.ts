@@ -8,7 +8,14 @@ const { Node, Text } = globalThis;
 const ACCESSOR_NAMES = ['data', 'nodeValue', 'textContent'] as const;
 const EDIT_METHOD_NAMES = ['appendData', 'insertData', 'deleteData', 'replaceData', 'splitText'] as const;
 
-const emptiedNodes = new WeakMap<Text, { text: string; parent: Node | null }>();
+interface EmptiedNode {
+  text: string;
+  parent: Node | null;
+  /** The lengths that scripts have been given, through `length` or the placeholder. */
+  reportedLengths: Set<unknown>;
+}
+
+const emptiedNodes = new WeakMap<Text, EmptiedNode>();
 /** The text behind the placeholder that a script last read from each node, and may write back later. */
 const placeholderTexts = new WeakMap<Text, string>();
 
@@ -19,7 +26,14 @@ function readData(node: Text): string {
     return data;
   }
   placeholderTexts.set(node, original.text);
+  original.reportedLengths.add(PLACEHOLDER.length);
   return PLACEHOLDER;
+}
+
+function readLength(node: Text): number {
+  const length: number = Reflect.get(Text.prototype, 'length', node);
+  emptiedNodes.get(node)?.reportedLengths.add(length);
+  return length;
 }
 
 function writeData(node: Text, name: string, value: unknown): void {
@@ -46,10 +60,9 @@ function callEditMethod(
   name: (typeof EDIT_METHOD_NAMES)[number],
   parameters: unknown[],
 ): unknown {
-  // A script that passes the length of an emptied node, or of its placeholder, means all of its text.
+  // A script that passes the length that it read from an emptied node means all of its text.
   const [offset, count] = parameters;
-  const isApparentLength = count === 0 || (count === PLACEHOLDER.length && placeholderTexts.has(node));
-  if (emptiedNodes.has(node) && offset === 0 && isApparentLength) {
+  if (offset === 0 && emptiedNodes.get(node)?.reportedLengths.has(count)) {
     releaseNode(node);
   } else {
     restoreText(node);
@@ -65,7 +78,7 @@ function defineMethod(node: Text, name: string, value: (...parameters: never[]) 
 function releaseNode(node: Text): void {
   emptiedNodes.delete(node);
   if (!placeholderTexts.has(node)) {
-    for (const name of [...ACCESSOR_NAMES, ...EDIT_METHOD_NAMES, 'substringData', 'cloneNode']) {
+    for (const name of [...ACCESSOR_NAMES, ...EDIT_METHOD_NAMES, 'length', 'substringData', 'cloneNode']) {
       Reflect.deleteProperty(node, name);
     }
   }
@@ -76,7 +89,8 @@ function releaseNode(node: Text): void {
  * `originalText`. The overrides are own properties of `node`.
  */
 export function interceptTextEdits(node: Text, originalText: string): void {
-  emptiedNodes.set(node, { text: originalText, parent: node.parentNode });
+  emptiedNodes.set(node, { text: originalText, parent: node.parentNode, reportedLengths: new Set() });
+  Reflect.defineProperty(node, 'length', { configurable: true, get: () => readLength(node) });
   for (const name of ACCESSOR_NAMES) {
     Reflect.defineProperty(node, name, {
       configurable: true,

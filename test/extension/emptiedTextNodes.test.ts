@@ -30,6 +30,8 @@ test.each([
   ['textNode.deleteData(2, 2)', '[本|ほん]を'],
   ['textNode.deleteData(0, 1)', 'を[読|よ]む'],
   ['textNode.deleteData(0, textNode.length)', ''],
+  ['textNode.deleteData(0, 0)', '[本|ほん]を[読|よ]む'],
+  ['textNode.replaceData(0, 0, "猫が")', '[猫|ねこ]が[本|ほん]を[読|よ]む'],
   ['textNode.replaceData(1, 1, "も")', '[本|ほん]も[読|よ]む'],
   ['textNode.replaceData(0, textNode.data.length, "猫")', '[猫|ねこ]'],
   ['textNode.data = textNode.substringData(2, 2)', '[読|よ]む'],
