@@ -1,5 +1,6 @@
 import { alignNumberRuby } from './alignNumberRuby';
 import { matchCounter } from './matchCounter';
+import { VULGAR_FRACTIONS } from './numeralCharacters';
 import { getIrregularReadings, readSpelling } from './soundChanges';
 import { spellDigits } from './spellNumeral';
 import type { BoundaryPredicate, NumberExpression } from './types';
@@ -8,17 +9,18 @@ import type { BoundaryPredicate, NumberExpression } from './types';
 const FRACTION = /^([1-3])\/([2-8])(?![年月日時分号])/;
 const FRACTION_LENGTH = 3;
 
-/** Reads a recipe's fraction with its counter at `start`: 1/2個 is にぶんのいっこ. */
+/** Reads a recipe's fraction with its counter at `start`: 1/2個 and ½個 are にぶんのいっこ. */
 export function readFraction(
   text: string,
   start: number,
   isBoundary: BoundaryPredicate,
 ): NumberExpression | null {
-  const digits = FRACTION.exec(text.slice(start, start + FRACTION_LENGTH + 1));
+  const vulgarFraction: string | undefined = VULGAR_FRACTIONS[text[start]];
+  const digits = FRACTION.exec(vulgarFraction ?? text.slice(start, start + FRACTION_LENGTH + 1));
   if (!digits || digits[1] >= digits[2]) {
     return null;
   }
-  const end = start + FRACTION_LENGTH;
+  const end = start + (vulgarFraction === undefined ? FRACTION_LENGTH : 1);
   const spelling = spellDigits(digits[1]);
   // The numerator is spoken last, so it stands in for the denominator before the counter.
   const numerator = { start: end - 1, end, surface: digits[1], spelling, reading: readSpelling(spelling) };

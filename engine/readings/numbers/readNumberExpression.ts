@@ -124,7 +124,7 @@ export function readNumberExpression(
 ): NumberExpression | null {
   const numeral = matchNumeral(text, start);
   if (!numeral) {
-    return readPrefixedQuantity(text, start, isBoundary);
+    return readFraction(text, start, isBoundary) ?? readPrefixedQuantity(text, start, isBoundary);
   }
   return (
     readDigitSequence(text, start, isBoundary) ??

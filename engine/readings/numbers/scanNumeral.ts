@@ -6,13 +6,14 @@ const MAX_NUMERAL_LENGTH = 32;
 // ○ and ◯ are often typed for 〇, but at the start they are placeholders, as 〇〇 is.
 const KANJI_DIGIT = `[${KANJI_DIGITS}○◯]`;
 const ARABIC_RUN = '(?:\\d{1,3}(?:,\\d{3})+(?!\\d)|\\d+)(?:\\.\\d+)?';
-// ・ also separates list items (三・四年生), so it is a decimal point only before a measure.
+// ・ also separates list items (三・四年生), so it is a decimal point only before a measure or after a leading 〇.
 const KANJI_FRACTION = `[・.点]${KANJI_DIGIT}+(?=[%ァ-ヴ倍度秒万億兆])`;
+const KANJI_BELOW_ONE = `〇[・.点]${KANJI_DIGIT}+`;
 const KANJI_RUN = `${KANJI_DIGIT}+(?:[、,]${KANJI_DIGIT}{3}(?!${KANJI_DIGIT}))*(?:${KANJI_FRACTION})?`;
 const MULTIPLIER = '(?:[1-9何数幾]|[一二三四五六七八九]{1,2})?';
 const GROUP =
   `(?![万億兆○◯]|〇〇)(?:${MULTIPLIER}千)?(?:${MULTIPLIER}百)?(?:${MULTIPLIER}十)?` +
-  `(?:${ARABIC_RUN}|${KANJI_RUN}|[何数幾零])?`;
+  `(?:${ARABIC_RUN}|${KANJI_BELOW_ONE}|${KANJI_RUN}|[何数幾零])?`;
 // One pattern for all four groups would take several milliseconds to compile at start-up.
 const LEADING_GROUP = new RegExp(`^${GROUP}`);
 const GROUP_UNITS = ['兆', '億', '万'];
