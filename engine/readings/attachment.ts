@@ -1,6 +1,7 @@
 import type { Morpheme } from '../analyzer/morpheme';
 import type { Role } from '../analyzer/wordClass';
 import type { PartOfSpeech } from '../token';
+import { isNativeNoun } from './nativeNouns';
 
 /** What a morpheme forms a compound with on one side. */
 export enum Bond {
@@ -8,6 +9,8 @@ export enum Bond {
   Word,
   /** Two lone kanji are usually one word that the lexicon lacks. */
   Kanji,
+  /** Two lone kanji that are both native nouns, which keep their kun readings. */
+  NativeNouns,
   /** On the left, a verb, na-adjective, number or a given name's surname. On the right, an inflection or さん. */
   Grammatical,
 }
@@ -15,7 +18,7 @@ export enum Bond {
 /** The left and right `Bond` of a morpheme as one number below `ATTACHMENT_COUNT`. */
 export type Attachment = number;
 
-const BOND_COUNT = 4;
+const BOND_COUNT = 5;
 export const ATTACHMENT_COUNT = BOND_COUNT * BOND_COUNT;
 
 const FIRST_KATAKANA = 0x30a1;
@@ -23,6 +26,7 @@ const FIRST_KANJI = 0x3400;
 export const SURNAME_CONNECTION_ID = 1290;
 export const GIVEN_NAME_CONNECTION_ID = 1291;
 export const HONORIFIC_CONNECTION_ID = 1302;
+const NUMERAL_PREFIX_CONNECTION_ID = 558;
 const INFLECTION_ROLES = new Set<Role>(['inflection', 'teParticle', 'contractedVerb', 'ending']);
 const COMPOUNDING_PARTS_OF_SPEECH = new Set<PartOfSpeech>([
   'noun',
@@ -104,13 +108,25 @@ function findRightBond(morpheme: Morpheme, next: Morpheme, adjacentCode: number)
   if (isStemBeforeVerb || INFLECTION_ROLES.has(role) || next.connectionId === HONORIFIC_CONNECTION_ID) {
     return Bond.Grammatical;
   }
+  // A quantity after a noun counts it (水約3リットル, 船二隻).
+  const isCounted =
+    next.connectionId === NUMERAL_PREFIX_CONNECTION_ID ||
+    (pos === 'number' && morpheme.wordClass.pos === 'noun');
   const canJoin =
+    !isCounted &&
     getScript(adjacentCode) > Script.Hiragana &&
     COMPOUNDING_PARTS_OF_SPEECH.has(pos) &&
     morpheme.wordClass.pos !== 'pronoun' &&
     !FREE_CONNECTION_IDS.has(morpheme.connectionId);
   const bond = canJoin ? getNounBond(next, adjacentCode) : Bond.None;
   return bond === Bond.Kanji && PLURAL_SUFFIX_CODES.has(adjacentCode) ? Bond.None : bond;
+}
+
+/** `offset` is the boundary between the two morphemes that `bond` joins. */
+function refineKanjiBond(bond: Bond, text: string, offset: number): Bond {
+  return bond === Bond.Kanji && isNativeNoun(text[offset - 1]) && isNativeNoun(text[offset])
+    ? Bond.NativeNouns
+    : bond;
 }
 
 export function getAttachment(text: string, morphemes: readonly Morpheme[], index: number): Attachment {
@@ -123,11 +139,17 @@ export function getAttachment(text: string, morphemes: readonly Morpheme[], inde
   const rightBond = isLast
     ? Bond.None
     : findRightBond(morpheme, morphemes[index + 1], text.charCodeAt(morpheme.end));
-  return leftBond + BOND_COUNT * rightBond;
+  if (morpheme.end - morpheme.start > 1) {
+    return leftBond + BOND_COUNT * rightBond;
+  }
+  return (
+    refineKanjiBond(leftBond, text, morpheme.start) +
+    BOND_COUNT * refineKanjiBond(rightBond, text, morpheme.end)
+  );
 }
 
 export function isCompoundBond(bond: Bond): boolean {
-  return bond === Bond.Word || bond === Bond.Kanji;
+  return bond !== Bond.None && bond !== Bond.Grammatical;
 }
 
 export function getLeftBond(attachment: Attachment): Bond {

@@ -1,9 +1,10 @@
 import { BOUNDARY_CONNECTION_ID } from '../analyzer/lattice';
+import { CONNECTION_ID_COUNT } from '../analyzer/lexiconFormat';
 import type { Morpheme } from '../analyzer/morpheme';
 import { PARTS_OF_SPEECH } from '../token';
 import { type Attachment, Bond, getLeftBond, getScript, Script } from './attachment';
 
-/** The kinds of feature, in the order in which they are extracted. Only `Topic` repeats. */
+/** The kinds of feature. Those of neighbours are in the order of extraction. `Argument` and `Topic` repeat. */
 export enum Template {
   Bias,
   Attachment,
@@ -20,9 +21,11 @@ export enum Template {
   NextWord,
   NextWordAndCharacter,
   NextTwoTags,
+  SurroundingTags,
   SentenceEnding,
   PreviousContent,
   NextContent,
+  Argument,
   Topic,
 }
 
@@ -115,6 +118,21 @@ function addTopicFeatures(
   return nearestContent;
 }
 
+/** Adds each particle of the clause before a verb, alone and with the tag of its noun: 検査を行う, 京都へ行く. */
+function addArgumentFeatures(morphemes: readonly Morpheme[], verbIndex: number, features: number[]): void {
+  const stopIndex = Math.max(0, verbIndex - TOPIC_WINDOW - 1);
+  for (let index = verbIndex - 1; index > stopIndex && morphemes[index].wordClass.pos !== 'verb'; index--) {
+    const { wordClass, connectionId } = morphemes[index];
+    if (wordClass.pos === 'particle') {
+      const particleFeature = (Template.Argument << TEMPLATE_SHIFT) | connectionId;
+      features.push(
+        particleFeature,
+        particleFeature + morphemes[index - 1].connectionId * CONNECTION_ID_COUNT,
+      );
+    }
+  }
+}
+
 /** Returns the neighbours of the morpheme at `index` of the sentence `text` as hashes tagged with their template. */
 export function extractNeighbourFeatures(
   text: string,
@@ -129,6 +147,8 @@ export function extractNeighbourFeatures(
   const previousStart = previous === null ? start : previous.start;
   const hasTwoPrevious = previous !== null && index > 1 && !isSentenceBoundary(morphemes[index - 2]);
   const nextEnd = next === null ? end : next.end;
+  const previousId = previous === null ? 0 : previous.connectionId;
+  const nextId = next === null ? 0 : next.connectionId;
   const previousCode = previous === null ? 0 : text.charCodeAt(start - 1);
   const nextCode = next === null ? 0 : text.charCodeAt(end);
   // What follows a suffix says little about the same kanji as a word of its own.
@@ -138,12 +158,12 @@ export function extractNeighbourFeatures(
     attachment,
     connectionId ^ suffixSalt,
     hashText(text, start, end) ^ suffixSalt,
-    previous === null ? 0 : previous.connectionId,
+    previousId,
     getScript(previousCode) ^ suffixSalt,
     previousCode,
     hashText(text, previousStart, start),
     hashText(text, hasTwoPrevious ? morphemes[index - 2].start : previousStart, start),
-    (next === null ? 0 : next.connectionId) ^ suffixSalt,
+    nextId ^ suffixSalt,
     // Okurigana marks the next word as native, which takes お rather than ご.
     ((getScript(nextCode) << 4) | getScript(text.charCodeAt(nextEnd - 1))) ^ suffixSalt,
     nextCode ^ suffixSalt,
@@ -151,6 +171,7 @@ export function extractNeighbourFeatures(
     hashText(text, end, next !== null && nextEnd < text.length ? nextEnd + 1 : nextEnd),
     hashText(text, end, nextEnd) ^
       (index + 2 < morphemes.length ? PARTS_OF_SPEECH.indexOf(morphemes[index + 2].wordClass.pos) << 16 : 0),
+    previousId * CONNECTION_ID_COUNT + nextId,
   ];
   for (let template = 1; template < features.length; template++) {
     features[template] |= template << TEMPLATE_SHIFT;
@@ -173,5 +194,8 @@ export function extractSentenceFeatures(
     (Template.PreviousContent << TEMPLATE_SHIFT) | previousContent,
     (Template.NextContent << TEMPLATE_SHIFT) | nextContent,
   );
+  if (morphemes[index].wordClass.pos === 'verb') {
+    addArgumentFeatures(morphemes, index, features);
+  }
   return features;
 }

@@ -1,20 +1,11 @@
-import { CONNECTION_ID_COUNT } from '../../engine/analyzer/lexiconFormat';
-import {
-  GIVEN_NAME_CONNECTION_ID,
-  HONORIFIC_CONNECTION_ID,
-  SURNAME_CONNECTION_ID,
-} from '../../engine/readings/attachment';
 import { containsKanji } from '../../engine/text/script';
+import { adaptConnectionCosts } from './connectionCosts';
 import type { CharacterCategory, LexiconRow, LexiconSource } from './ipadic';
 import { isRemovedWord } from './removedWords';
 import { toLexiconKey } from './variantKanji';
 
 /** Keeps a word spelled with variant kanji (眞, a name) from outranking the standard spelling's own. */
 const VARIANT_SPELLING_COST = 2500;
-
-const HONORIFIC_DISCOUNT = 1500;
-const SUGIRU_DISCOUNT = 4000;
-const UNATTACHED_SUFFIX_COST = 3000;
 
 /** Code unit ranges that IPADIC's char.def omits or assigns wrongly. */
 const CATEGORY_RANGES: [name: string, firstCode: number, lastCode: number][] = [
@@ -56,37 +47,6 @@ function adaptCategory(category: CharacterCategory, defaultCategory: CharacterCa
   }
 }
 
-function adaptConnectionCosts({ connectionCosts, rows }: LexiconSource): Int16Array<ArrayBuffer> {
-  const adapted = connectionCosts.slice();
-  const listIds = (isIncluded: (row: LexiconRow) => boolean): number[] => [
-    ...new Set(rows.filter(isIncluded).map(row => row.connectionId)),
-  ];
-  const applyDiscount = (leftIds: number[], rightIds: number[], discount: number): void =>
-    leftIds.forEach(leftId =>
-      rightIds.forEach(rightId => (adapted[rightId * CONNECTION_ID_COUNT + leftId] -= discount)),
-    );
-  // A word before さん is a name even if it is a common noun elsewhere (平野さん).
-  applyDiscount(
-    [SURNAME_CONNECTION_ID, GIVEN_NAME_CONNECTION_ID],
-    [HONORIFIC_CONNECTION_ID],
-    HONORIFIC_DISCOUNT,
-  );
-  // A kanji before すぎる is an adjective stem (高すぎる).
-  const adjectiveStemIds = listIds(row => row.conjugationForm === 'ガル接続');
-  applyDiscount(
-    adjectiveStemIds,
-    listIds(row => row.tag === '動詞,非自立' && /^[す過]ぎる$/.test(row.lemma)),
-    SUGIRU_DISCOUNT,
-  );
-  // A kanji after an adverb is a word of its own (むしろ家に).
-  applyDiscount(
-    listIds(row => /^(副詞|接続詞|助詞,副助詞)/.test(row.tag)),
-    listIds(row => row.tag === '名詞,接尾,一般'),
-    -UNATTACHED_SUFFIX_COST,
-  );
-  return adapted;
-}
-
 function isUsable({ surface, reading, tag, conjugationType, conjugationForm }: LexiconRow): boolean {
   // A verb without its ending (誤 for 誤る) occurs only in dialect, and would pose as half of a compound.
   if (conjugationForm === '体言接続特殊２' && tag === '動詞,自立') {
@@ -94,6 +54,10 @@ function isUsable({ surface, reading, tag, conjugationType, conjugationForm }: L
   }
   // Classical verbs in old kana match modern nouns and their particles (戦は).
   if (/^(四段|上二|下二)・[ハバ]行/.test(conjugationType)) {
+    return false;
+  }
+  // A geminated noun (罰 ばっ) is the stem of a verb that has its own rows.
+  if (tag === '名詞,サ変接続' && reading.endsWith('っ')) {
     return false;
   }
   // Latin entries would split words into letters.

@@ -5,6 +5,7 @@ import {
   getRightBond,
   isCompoundBond,
 } from '../../engine/readings/attachment';
+import { isNativeNoun } from '../../engine/readings/nativeNouns';
 import { toKatakana } from '../../engine/text/kana';
 import { voiceReading } from './compoundShares';
 import type { EdictWord } from './edictWords';
@@ -74,12 +75,13 @@ export function describeCandidate(
     describeReadingType(candidate, evidence),
     describeShare(evidence.compoundShares.initial.get(surface), reading),
     describeShare(evidence.compoundShares.final.get(surface), reading),
+    isNativeNoun(surface) ? 'native' : 'other',
   ].join(' ');
 }
 
 /** These features carry what training learns about suffixes and rendaku over to words that it never saw. */
 export function listPriorFeatures(traits: string, attachment: Attachment): string[] {
-  const [size, position, support, usage, affixCodes, readingType, initialShare, finalShare] =
+  const [size, position, support, usage, affixCodes, readingType, initialShare, finalShare, stratum] =
     traits.split(' ');
   const [leftBond, rightBond] = [getLeftBond(attachment), getRightBond(attachment)];
   const isInCompound = isCompoundBond(leftBond) || isCompoundBond(rightBond);
@@ -99,6 +101,7 @@ export function listPriorFeatures(traits: string, attachment: Attachment): strin
     unboundRendaku: readingType === 'voiced' && !isDefault && usage !== 'common' && leftBond === Bond.None,
     unboundOnReading:
       readingType === 'on' && support === 'attested' && usage !== 'common' && attachment === 0,
+    nativeCompoundOnReading: readingType === 'on' && [leftBond, rightBond].includes(Bond.NativeNouns),
     wrongWordClass: needsWordClass && /attested|word|fix/.test(support),
   };
   // EDICT omits names, so its evidence means something else for them.
@@ -136,5 +139,6 @@ export function listPriorFeatures(traits: string, attachment: Attachment): strin
     `type:${readingType},${kind},${isInCompound}`,
     `type:${readingType},${attachment}`,
     `type:${readingType},${position},${sides}`,
+    `stratum:${stratum},${readingType},${sides}`,
   ];
 }

@@ -1,14 +1,19 @@
 import { GIVEN_NAME_CONNECTION_ID, SURNAME_CONNECTION_ID } from '../../engine/readings/attachment';
 import { type CompoundShares, computeTypicality } from './compoundShares';
+import { readDataLines } from './dataFiles';
 import { type EdictIndex, findEdictWord } from './edictWords';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import { isAffix, isName, type LexiconRow, type LexiconSource, MAX_TIED_COST_GAP } from './ipadic';
 
 /** Lower is better. Usage outweighs IPADIC's own preference, which outweighs typicality. */
 const RANKS_BY_USAGE = { common: 0, ordinary: 100, usuallyKana: 100.5, rare: 200 };
 const UNTIED_RANK = 10;
 const COMMON_WORD_NAME_COST = 2500;
-const VOLITIONAL_DISCOUNT = 3000;
+const INFLECTION_DISCOUNT = 3000;
+const FREQUENT_ADVERB_DISCOUNT = 2500;
+const FREQUENT_ADVERBS = new Set(
+  readDataLines('lexicon/frequent-adverbs.txt').flatMap(line => line.split(' ')),
+);
 const ADVERBIAL_NOUN = { tag: '名詞,副詞可能', connectionId: 1314 };
 
 /** `rows` share a surface and a connection id. Returns a cheaper row if EDICT prefers another reading. */
@@ -61,10 +66,17 @@ function demoteName(row: LexiconRow, edict: EdictIndex): LexiconRow {
   return hidesCommonWord ? { ...row, cost: row.cost + COMMON_WORD_NAME_COST } : row;
 }
 
-/** 飛び出そう is the volitional of 飛び出す far more often than 飛び出る with そう. */
-function promoteVolitional(row: LexiconRow): LexiconRow {
-  const isAffected = row.conjugationForm === '未然ウ接続' && /.出そ$/.test(row.surface);
-  return isAffected ? { ...row, cost: row.cost - VOLITIONAL_DISCOUNT } : row;
+/** 飛び出そう is rarely 飛び出る with そう, and 長ければ is rarely a form of the verb 長ける. */
+function promoteInflection(row: LexiconRow): LexiconRow {
+  const isVolitional = row.conjugationForm === '未然ウ接続' && /.出そ$/.test(row.surface);
+  const isConditional = row.tag === '形容詞,自立' && /^[長白]けれ$/.test(row.surface);
+  return isVolitional || isConditional ? { ...row, cost: row.cost - INFLECTION_DISCOUNT } : row;
+}
+
+/** Keeps the last kanji of an adverb from joining the next word: 毎日本を読む does not contain 日本. */
+function promoteFrequentAdverb(row: LexiconRow): LexiconRow {
+  const isAffected = FREQUENT_ADVERBS.has(row.surface) && /^(副詞|接続詞|名詞,副詞可能)/.test(row.tag);
+  return isAffected ? { ...row, cost: row.cost - FREQUENT_ADVERB_DISCOUNT } : row;
 }
 
 export function correctIpadic(
@@ -72,6 +84,9 @@ export function correctIpadic(
   edict: EdictIndex,
   shares: CompoundShares,
 ): LexiconSource {
-  const rows = source.rows.map(row => promoteVolitional(demoteName(tagAdverbialNoun(row, edict), edict)));
+  const rows = source.rows
+    .map(row => demoteName(tagAdverbialNoun(row, edict), edict))
+    .map(promoteInflection)
+    .map(promoteFrequentAdverb);
   return { ...source, rows: rows.concat(listReadingCorrections(rows, edict, shares)) };
 }

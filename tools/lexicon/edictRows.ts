@@ -15,6 +15,16 @@ const CONJUGATED_OR_SINGLE_KANJI_COST = 2000;
 const MAX_REDUNDANT_LENGTH = 4;
 const MAX_WORD_LENGTH = 10;
 const HOMOGRAPH_COST = 1500;
+const POTENTIAL_ENDINGS: Record<string, string> = {
+  v5u: 'える',
+  v5k: 'ける',
+  v5g: 'げる',
+  v5s: 'せる',
+  v5t: 'てる',
+  v5b: 'べる',
+  v5m: 'める',
+  v5r: 'れる',
+};
 /** A phrase like 時の間 or 上の方 is far more often three words. */
 export const ACCIDENTAL_PHRASE_PATTERN = /の[間方上下中内外後前人日手目物者]$/;
 
@@ -102,6 +112,20 @@ function createConjugatedRows(
   return rows.map(row => yieldToHomographs(row, usage === 'common' ? 0 : HOMOGRAPH_COST, base));
 }
 
+/** IPADIC lists a potential form as a verb of its own, and lacks many (目指せる). Adds those that it misreads. */
+function createPotentialRows(word: EdictWord, base: CompiledLattice, factory: RowFactory): LexiconRow[] {
+  const ending = POTENTIAL_ENDINGS[selectPosCode(word)!];
+  if (ending === undefined || word.usage !== 'common') {
+    return [];
+  }
+  const surface = word.surface.slice(0, -1) + ending;
+  const reading = word.reading.slice(0, -1) + ending;
+  const isMisread = joinReadings(factory.segment(surface)) !== reading;
+  return isMisread
+    ? createConjugatedRows({ ...word, surface, reading, usage: 'ordinary' }, 'v1', base, factory)
+    : [];
+}
+
 /** IPADIC prices some of its own compounds (運転手, 単行本) above their parts. */
 function repriceCompound(row: LexiconRow, isCommon: boolean, factory: RowFactory): LexiconRow[] {
   const isCompound =
@@ -169,6 +193,7 @@ export function createEdictRows(edict: EdictIndex, base: CompiledLattice, factor
       const uninflected = words.filter(word => (selectPosCode(word) ?? '') in TAGS_BY_POS_CODE);
       return [
         ...conjugated.flatMap(word => createConjugatedRows(word, selectPosCode(word)!, base, factory)),
+        ...conjugated.flatMap(word => createPotentialRows(word, base, factory)),
         ...(uninflected.length > 0 ? createUninflectedRows(uninflected, edict, base, factory) : []),
       ];
     });

@@ -1,9 +1,9 @@
 import { applySuffixRule } from '../../engine/analyzer/wordClass';
 import { toHiragana } from '../../engine/text/kana';
 import { containsKanji } from '../../engine/text/script';
-import { type EdictEntry, readEdictEntries } from '../edrdg/edict';
+import type { EdictEntry } from '../edrdg/edict';
 import { classifyRow } from './classifyRow';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import type { LexiconRow } from './ipadic';
 import { isRemovedWord } from './removedWords';
 import { toLexiconKey } from './variantKanji';
@@ -47,8 +47,8 @@ function respellLongVowels(homographs: EdictWord[]): void {
 }
 
 /** Returns the EDICT words that contain kanji, by surface. */
-export function readEdictIndex(): EdictIndex {
-  const words = readEdictEntries()
+export function buildEdictIndex(entries: readonly EdictEntry[]): EdictIndex {
+  const words = entries
     .filter(entry => containsKanji(entry.headword))
     .map(entry => ({
       surface: toLexiconKey(entry.headword),

@@ -2,7 +2,7 @@ import type { CompiledLattice } from './compileLattice';
 import type { LexiconRow } from './ipadic';
 
 const LOOKALIKE_COST = 6000;
-const KANJI_AND_PARTICLE_PATTERN = /^[一-鿿][がはをのへも]$/;
+const KANJI_AND_PARTICLE_PATTERN = /^[一-鿿][がはをのへもと]$|^[がはのへもとにで][一-鿿]$/;
 /** The group is the verb stem before う or ん. */
 const VERB_FORM_PATTERN = /^([一-鿿][ぁ-ん])[うん]$|^[一-鿿]ろ$/;
 
@@ -12,7 +12,7 @@ function isVerbForm(surface: string, { rowsBySurface }: CompiledLattice): boolea
   return rows.some(row => /^(未然|命令)/.test(row.conjugationForm));
 }
 
-/** Nouns with one kanji in kana, such as 入ろう (入牢) and 横が (横臥), nearly always match by accident. */
+/** Nouns with one kanji in kana, such as 入ろう (入牢), 横が (横臥) and と金, nearly always match by accident. */
 export function demoteHalfKanaSpelling(row: LexiconRow, base: CompiledLattice): LexiconRow {
   const isLookalike =
     row.tag.startsWith('名詞') &&

@@ -94,6 +94,11 @@ function assessOffer(
   if (isName(entryRow) && isName(candidate)) {
     return candidate.tag === entryRow.tag ? 'always' : 'never';
   }
+  // EDICT omits potential forms, such as 入れる はいれる.
+  const isSameVerbForm = candidate.tag === '動詞,自立' && candidate.connectionId === entryRow.connectionId;
+  if (word === undefined && isSameVerbForm && candidate !== entryRow && candidate.origin !== 'attested') {
+    return 'ifLearned';
+  }
   const affixCodes = word?.posCodes.filter(code => /suf|pref|ctr/.test(code)) ?? [];
   const fitsPosition = isAffix(entryRow)
     ? affixCodes.length > 0

@@ -1,3 +1,4 @@
+import { readEdictEntries } from '../edrdg/edict';
 import { readKanjiEntries } from '../edrdg/kanjidic';
 import { adaptIpadic } from './adaptIpadic';
 import { demoteAffixLikeName } from './affixLikeNames';
@@ -6,10 +7,11 @@ import { type CompiledLattice, compileLattice } from './compileLattice';
 import { computeCompoundShares } from './compoundShares';
 import { correctIpadic } from './correctIpadic';
 import { createEdictRows } from './edictRows';
-import { readEdictIndex } from './edictWords';
+import { buildEdictIndex } from './edictWords';
 import { demoteHalfKanaSpelling } from './halfKanaSpellings';
 import { readIpadic } from './ipadic';
 import { createNameRows, createPreferredRows, readListedWords } from './listedWords';
+import { createLoanwordRows } from './loanwordRows';
 import { type Candidate, listCandidates, type ReadingEvidence } from './readingCandidates';
 import { createRowFactory, type NewWord } from './rowFactory';
 
@@ -23,7 +25,8 @@ export interface Vocabulary extends CompiledLattice, ReadingEvidence {
 }
 
 export function buildVocabulary(names: NewWord[] = readListedWords(NAMES_PATH)): Vocabulary {
-  const edict = readEdictIndex();
+  const edictEntries = readEdictEntries();
+  const edict = buildEdictIndex(edictEntries);
   const kanjiEntries = readKanjiEntries();
   const compoundShares = computeCompoundShares(edict, kanjiEntries);
   const ipadic = correctIpadic(adaptIpadic(readIpadic()), edict, compoundShares);
@@ -46,6 +49,7 @@ export function buildVocabulary(names: NewWord[] = readListedWords(NAMES_PATH)):
     ),
     ...names.flatMap(name => createNameRows(name, base, factory)),
     ...createClippedAdjectives(edict, base),
+    ...createLoanwordRows(edictEntries, factory),
   ];
   const rows = [
     ...ipadic.rows,

@@ -1,7 +1,7 @@
 import { getLeftBond, isCompoundBond } from '../../engine/readings/attachment';
 import { getScope, getTemplate, ModelScope, Template } from '../../engine/readings/contextFeatures';
 import { WEIGHT_SCALE } from '../../engine/readings/contextModel';
-import { groupBy } from '../lexicon/groupBy';
+import { groupBy } from '../groupBy';
 import { isCurated } from '../lexicon/ipadic';
 import type { ContextModel, Weights } from '../lexicon/modelFiles';
 import type { Example } from './collectExamples';
@@ -13,12 +13,12 @@ const PENALTIES = { bias: 0.1, cue: 0.15, neighbour: 0.3, topic: 1 };
 const EDICT_IMPORTANCE = 0.6;
 const CUE_IMPORTANCE = 3;
 /** Our own sentences show rare readings more often than real text does, by about these log-odds. */
-const OWN_SENTENCE_SKEW = 0.3;
+const OWN_SENTENCE_SKEW = 0.45;
 /** A stem whose priors give every example at least this probability needs no weights of its own. */
 const CONFIDENT_PROBABILITY = 0.8;
 /** With fewer sentences against its default reading, a stem's topic weights would be noise. */
 const MIN_EXCEPTION_COUNT = 4;
-const MIN_WEIGHT = 10;
+const MIN_WEIGHT = 5;
 
 function isConfident({ outcomes }: Choice): boolean {
   const probabilities = computeProbabilities(outcomes.map(outcome => outcome.offset));

@@ -1,6 +1,6 @@
 import { WEIGHT_SCALE } from '../../engine/readings/contextModel';
 import { listPriorFeatures } from '../lexicon/candidateTraits';
-import { groupBy } from '../lexicon/groupBy';
+import { groupBy } from '../groupBy';
 import { sumWeights, type Weights } from '../lexicon/modelFiles';
 import type { Example } from './collectExamples';
 import { type Choice, fitWeights, getIndex } from './logisticRegression';
@@ -15,6 +15,7 @@ const RULE_WEIGHTS: Weights<string> = new Map([
   ['rule:defaultName', 2],
   ['rule:commonWord', 1],
   ['rule:unboundOnReading', -2],
+  ['rule:nativeCompoundOnReading', -2],
   ['rule:unboundRendaku', -5],
   ['rule:wrongWordClass', -5],
 ]);

@@ -45,6 +45,20 @@ test.each([
   expect(findToken(text, word).ruby[0].reading).toBe(reading);
 });
 
+test.each([
+  ['左踵が痛む。', ['ひだり', 'かかと']],
+  ['紙枠を外す。', ['かみ', 'わく']],
+])('the native nouns in %s keep their kun readings', (text, readings) => {
+  expect(listRubyReadings(text).slice(0, 2)).toEqual(readings);
+});
+
+test.each([
+  ['水約2トンを運ぶ。', 'みず'],
+  ['船三隻が戻った。', 'ふね'],
+])('the first noun of %s forms no compound with its quantity', (text, reading) => {
+  expect(listRubyReadings(text)[0]).toBe(reading);
+});
+
 test('a noun keeps its own reading before 等', () => {
   expect(listRubyReadings('子や孫等に贈る')[1]).toBe('まご');
 });
@@ -60,6 +74,10 @@ test('a sentence reads the same alone and inside a passage', () => {
 
 test('alternative readings carry the inflection', () => {
   expect(findToken('カレーが辛かった。', '辛').alternativeReadings).toEqual(['つらかった']);
+});
+
+test('a potential form is offered as an alternative reading', () => {
+  expect(findToken('砂糖を入れる。', '入').alternativeReadings).toEqual(['はいれる']);
 });
 
 test.each(['学校', '来なかった', '人間'])('%s has no alternative reading', text => {

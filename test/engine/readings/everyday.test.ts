@@ -4,11 +4,9 @@ import { findMisreadSpans } from '../../../tools/readings/scoreReadings';
 import { parseLabelledText } from '../../../tools/readings/trainingData';
 import { analyzer } from '../analyzer/support';
 
-const KNOWN_MISS_MARKER = '!';
-
 const lines = readFileSync(join(__dirname, 'everyday.txt'), 'utf8')
   .split(/\r?\n/)
-  .filter(line => line !== '' && !line.startsWith('#') && !line.startsWith(KNOWN_MISS_MARKER));
+  .filter(line => line !== '' && !line.startsWith('#'));
 
 test.each(lines)('reads %s', line => {
   const { text, gold } = parseLabelledText(JSON.parse(`"${line}"`));

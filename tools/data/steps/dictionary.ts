@@ -19,6 +19,7 @@ buildIfStale({
     'engine/text/kana.ts',
     'tools/dictionary/build',
     'tools/edrdg',
+    'tools/groupBy.ts',
   ],
   build: () => {
     const records = mergeEntries(readEdictEntries());
