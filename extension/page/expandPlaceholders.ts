@@ -1,16 +1,12 @@
+import { groupBy } from '../../engine/groupBy';
 import { PLACEHOLDER } from '../common/placeholder';
 import { listTextNodes } from './listTextNodes';
 
 /** A replacement is one record that both removes and adds nodes, or all the other records of one parent. */
 function groupByReplacement(records: readonly MutationRecord[]): Iterable<MutationRecord[]> {
-  const groups = new Map<MutationRecord | Node, MutationRecord[]>();
-  for (const record of records) {
-    const key = record.addedNodes.length > 0 && record.removedNodes.length > 0 ? record : record.target;
-    const group = groups.get(key) ?? [];
-    group.push(record);
-    groups.set(key, group);
-  }
-  return groups.values();
+  return groupBy(records, record =>
+    record.addedNodes.length > 0 && record.removedNodes.length > 0 ? record : record.target,
+  ).values();
 }
 
 /** Where the page replaced emptied nodes with copies of their data, gives the copies the `originalTexts`. */

@@ -1,7 +1,7 @@
 import type { LatticeSections } from '../../engine/analyzer/lattice';
 import { ENTRY_COUNT_BITS } from '../../engine/analyzer/lexiconFormat';
 import { buildDoubleArray } from './doubleArray';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../../engine/groupBy';
 import type { LexiconRow, LexiconSource } from './ipadic';
 import { STANDARD_KANJI } from './variantKanji';
 

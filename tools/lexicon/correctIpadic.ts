@@ -2,7 +2,7 @@ import { GIVEN_NAME_CONNECTION_ID, SURNAME_CONNECTION_ID } from '../../engine/re
 import { type CompoundShares, computeTypicality } from './compoundShares';
 import { readDataLines } from './dataFiles';
 import { type EdictIndex, findEdictWord } from './edictWords';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../../engine/groupBy';
 import { isAffix, isName, type LexiconRow, type LexiconSource, MAX_TIED_COST_GAP } from './ipadic';
 
 /** Lower is better. Usage outweighs IPADIC's own preference, which outweighs typicality. */

@@ -1,3 +1,4 @@
+import { addPotential } from '../../engine/dictionary/conjugation/baseVerbs';
 import type { CompiledLattice } from './compileLattice';
 import { type EdictIndex, type EdictWord, USAGES } from './edictWords';
 import { isAffix, isName, type LexiconRow } from './ipadic';
@@ -15,16 +16,6 @@ const CONJUGATED_OR_SINGLE_KANJI_COST = 2000;
 const MAX_REDUNDANT_LENGTH = 4;
 const MAX_WORD_LENGTH = 10;
 const HOMOGRAPH_COST = 1500;
-const POTENTIAL_ENDINGS: Record<string, string> = {
-  v5u: 'える',
-  v5k: 'ける',
-  v5g: 'げる',
-  v5s: 'せる',
-  v5t: 'てる',
-  v5b: 'べる',
-  v5m: 'める',
-  v5r: 'れる',
-};
 /** A phrase like 時の間 or 上の方 is far more often three words. */
 export const ACCIDENTAL_PHRASE_PATTERN = /の[間方上下中内外後前人日手目物者]$/;
 
@@ -114,12 +105,12 @@ function createConjugatedRows(
 
 /** IPADIC lists a potential form as a verb of its own, and lacks many (目指せる). Adds those that it misreads. */
 function createPotentialRows(word: EdictWord, base: CompiledLattice, factory: RowFactory): LexiconRow[] {
-  const ending = POTENTIAL_ENDINGS[selectPosCode(word)!];
-  if (ending === undefined || word.usage !== 'common') {
+  const isGodan = selectPosCode(word)!.startsWith('v5');
+  if (!isGodan || word.usage !== 'common') {
     return [];
   }
-  const surface = word.surface.slice(0, -1) + ending;
-  const reading = word.reading.slice(0, -1) + ending;
+  const surface = addPotential(word.surface);
+  const reading = addPotential(word.reading);
   const isMisread = joinReadings(factory.segment(surface)) !== reading;
   return isMisread
     ? createConjugatedRows({ ...word, surface, reading, usage: 'ordinary' }, 'v1', base, factory)

@@ -3,7 +3,7 @@ import { toHiragana } from '../../engine/text/kana';
 import { containsKanji } from '../../engine/text/script';
 import type { EdictEntry } from '../edrdg/edict';
 import { classifyRow } from './classifyRow';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../../engine/groupBy';
 import type { LexiconRow } from './ipadic';
 import { isRemovedWord } from './removedWords';
 import { toLexiconKey } from './variantKanji';

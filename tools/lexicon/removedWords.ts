@@ -1,5 +1,5 @@
 import { readDataLines } from './dataFiles';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../../engine/groupBy';
 
 const REMOVALS_BY_LEMMA = groupBy(
   readDataLines('lexicon/removed-words.txt').map(line => line.split(' ')),

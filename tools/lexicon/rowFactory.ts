@@ -1,7 +1,7 @@
 import { createPathFinder, type LatticeNode, mapPath } from '../../engine/analyzer/lattice';
 import { CONNECTION_ID_COUNT } from '../../engine/analyzer/lexiconFormat';
 import type { CompiledLattice } from './compileLattice';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../../engine/groupBy';
 import type { LexiconRow } from './ipadic';
 
 export interface NewWord {

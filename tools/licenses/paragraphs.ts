@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../../engine/groupBy';
 import { PROJECT_ROOT } from '../paths';
 import { PACKAGES_NOTICE_ID, type Notice } from './notices';
 import { listPackageLicenses } from './packages';

@@ -16,7 +16,7 @@ import {
 } from '../../engine/readings/contextFeatures';
 import { isInFullName } from '../../engine/readings/fullNames';
 import { mergeNumbers } from '../../engine/readings/mergeNumbers';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../../engine/groupBy';
 import { type Candidate, getStem } from '../lexicon/readingCandidates';
 import { PROHIBITIVE_COST } from '../lexicon/rowFactory';
 import type { Vocabulary } from '../lexicon/vocabulary';

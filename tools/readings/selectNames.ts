@@ -4,7 +4,7 @@ import { toHiragana } from '../../engine/text/kana';
 import { exitWithUsageError } from '../commandLine';
 import { writeDataLines } from '../lexicon/dataFiles';
 import { findEdictWord } from '../lexicon/edictWords';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../../engine/groupBy';
 import { isName } from '../lexicon/ipadic';
 import { createRowFactory, type NewWord, type RowFactory, TAGS_BY_POS_CODE } from '../lexicon/rowFactory';
 import { toLexiconKey } from '../lexicon/variantKanji';

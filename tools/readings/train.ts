@@ -4,7 +4,7 @@ import { createAnalyzer } from '../../engine/analyzer/createAnalyzer';
 import { readLexicon } from '../../engine/analyzer/lexiconFormat';
 import { exitWithUsageError } from '../commandLine';
 import { createLexiconCompiler } from '../lexicon/compileLexicon';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../../engine/groupBy';
 import { type ContextModel, type Weights, writeContextModel, writeCostWeights } from '../lexicon/modelFiles';
 import { buildVocabulary } from '../lexicon/vocabulary';
 import { printTable } from '../printTable';

@@ -1,7 +1,7 @@
 import { getLeftBond, isCompoundBond } from '../../engine/readings/attachment';
 import { getScope, getTemplate, ModelScope, Template } from '../../engine/readings/contextFeatures';
 import { WEIGHT_SCALE } from '../../engine/readings/contextModel';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../../engine/groupBy';
 import { isCurated } from '../lexicon/ipadic';
 import type { ContextModel, Weights } from '../lexicon/modelFiles';
 import type { Example } from './collectExamples';

@@ -1,6 +1,6 @@
 import { WEIGHT_SCALE } from '../../engine/readings/contextModel';
 import { listPriorFeatures } from '../lexicon/candidateTraits';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../../engine/groupBy';
 import { sumWeights, type Weights } from '../lexicon/modelFiles';
 import type { Example } from './collectExamples';
 import { type Choice, fitWeights, getIndex } from './logisticRegression';

@@ -15,6 +15,11 @@ export function removePotential(verb: string): string {
   return toGodanVerb(verb.replace(/る$/, ''), E_ROW);
 }
 
+/** 読む → 読める. */
+export function addPotential(godanVerb: string): string {
+  return `${godanVerb.slice(0, -1)}${E_ROW[U_ROW.indexOf(godanVerb.slice(-1))]}る`;
+}
+
 /** 読まれる, 読ませる, 読ます → 読む. Returns an empty string for any other form. */
 export function removeVoice(verb: string): string {
   return toGodanVerb(verb.replace(/(れる|せる|す)$/, ''), A_ROW);

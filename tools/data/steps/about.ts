@@ -18,6 +18,6 @@ function buildAbout(): string {
 
 buildIfStale({
   outputPath: join(GENERATED_DIRECTORY, 'about.json'),
-  inputPaths: ['package.json', 'package-lock.json', 'tools/groupBy.ts', 'tools/licenses', ...NOTICES.flatMap(notice => notice.paths), ICON_PATH, __filename],
+  inputPaths: ['package.json', 'package-lock.json', 'engine/groupBy.ts', 'tools/licenses', ...NOTICES.flatMap(notice => notice.paths), ICON_PATH, __filename],
   build: buildAbout,
 });

@@ -19,7 +19,7 @@ buildIfStale({
     'engine/text/kana.ts',
     'tools/dictionary/build',
     'tools/edrdg',
-    'tools/groupBy.ts',
+    'engine/groupBy.ts',
   ],
   build: () => {
     const records = mergeEntries(readEdictEntries());

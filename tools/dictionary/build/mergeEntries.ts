@@ -1,7 +1,7 @@
 import { toSearchKey } from '../../../engine/dictionary/database';
 import type { EntryRecord, FormRecord } from '../../../engine/dictionary/records';
 import type { EdictEntry } from '../../edrdg/edict';
-import { groupBy } from '../../groupBy';
+import { groupBy } from '../../../engine/groupBy';
 
 const IRREGULAR_FORM_PATTERN = /^[iors][Kko]$/;
 /** Etymology such as "(ger: Arbeit)" or "(wasei: salary man)", which is not part of the meaning. */

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { EntryRecord, SenseRecord } from '../../../engine/dictionary/records';
-import { groupBy } from '../../groupBy';
+import { groupBy } from '../../../engine/groupBy';
 import { DATA_DIRECTORY } from '../../paths';
 import { computeGlossSimilarity, SAME_SENSE_SIMILARITY } from './glossSimilarity';
 

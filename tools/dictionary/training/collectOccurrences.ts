@@ -6,7 +6,7 @@ import type { EntryRecord } from '../../../engine/dictionary/records';
 import type { SqlQuery, WordQuery } from '../../../engine/dictionary/types';
 import { containsKanji } from '../../../engine/text/script';
 import type { PartOfSpeech } from '../../../engine/token';
-import { groupBy } from '../../groupBy';
+import { groupBy } from '../../../engine/groupBy';
 import { loadAnalyzer } from '../../lexicon/loadAnalyzer';
 import { findSense, readSenseTable } from '../build/senseData';
 import { findQueryForRange } from '../findQueryForRange';

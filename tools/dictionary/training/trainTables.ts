@@ -1,5 +1,5 @@
 import { encodeWeights, type EntryRecord } from '../../../engine/dictionary/records';
-import { groupBy } from '../../groupBy';
+import { groupBy } from '../../../engine/groupBy';
 import type { Occurrence } from './collectOccurrences';
 import { fitWeights } from './fitWeights';
 

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { computeGlossSimilarity, SAME_SENSE_SIMILARITY } from '../../dictionary/build/glossSimilarity';
 import type { LabelledWord } from '../../dictionary/labelledWord';
 import { readJsonLines } from '../../jsonLines';
-import { groupBy } from '../../groupBy';
+import { groupBy } from '../../../engine/groupBy';
 import { createPredictor } from '../../predict/tasks/senses';
 import { formatPercentage, printTable } from '../../printTable';
 
